@@ -1,0 +1,103 @@
+import { toInteger, UNASSIGNED, type Model, type Show } from '../show/types';
+import { linkToEndOfPort } from './chains';
+import { controllerOf } from './controllers';
+import { layOut, unassign } from './layout';
+import { defaultProtocol, offeredProtocols, portKindOf, protocolKeptOn } from './protocols';
+
+type Edit = (model: Model, data: string, show: Show) => void;
+
+/** Applies one property write. A key that isn't simulated changes nothing. */
+export function applyEdit(show: Show, model: Model, key: string, data: string): void {
+  const before = wiringOf(model);
+  EDITS.get(key)?.(model, data, show);
+  if (wiringOf(model) !== before) layOut(show);
+}
+
+/** Showing a model's properties replaces a protocol that its controller doesn't offer. */
+export function showProperties(show: Show, model: Model): boolean {
+  const kept = protocolKeptOn(controllerOf(show, model), model.protocol);
+  if (kept === model.protocol) return false;
+  model.protocol = kept;
+  layOut(show);
+  return true;
+}
+
+export function wiringOf(model: Model): string {
+  const { controller, startChannel, link, port, protocol, dmxChannel, remote } = model;
+  return JSON.stringify([controller, startChannel, link, port, protocol, dmxChannel, remote]);
+}
+
+const controllerChoices = (show: Show): string[] => [
+  '',
+  UNASSIGNED,
+  ...show.controllers.filter(({ autoLayout }) => autoLayout).map(({ name }) => name),
+];
+
+const linkOnArrival = (show: Show, model: Model): string =>
+  portKindOf(model) === 'pixel' ? linkToEndOfPort(show, model) : '';
+
+const isYes = (data: string): boolean => /^(1|true|yes)$/i.test(data);
+
+const setController: Edit = (model, data, show) => {
+  const name = controllerChoices(show)[toInteger(data)];
+  if (name === undefined) return;
+  if (name !== model.controller) {
+    model.controller = name;
+    if (name === UNASSIGNED) unassign(model);
+    model.link = linkOnArrival(show, model);
+  }
+  if (name === '') model.link = '';
+};
+
+const setPort: Edit = (model, data, show) => {
+  const port = toInteger(data);
+  if (port === model.port) return;
+  model.port = port;
+  if (port > 0 && !model.protocol) model.protocol = defaultProtocol(controllerOf(show, model));
+  if (controllerChoices(show).indexOf(model.controller) > 0) {
+    model.link = linkOnArrival(show, model);
+  }
+};
+
+const setProtocol: Edit = (model, data, show) => {
+  model.protocol = offeredProtocols(controllerOf(show, model))[toInteger(data)] ?? model.protocol;
+};
+
+const setLink: Edit = (model, data) => {
+  if (data === 'Beginning') model.startChannel = '1';
+  const previous = data === 'Beginning' ? '' : data.replace(/^>/, '');
+  model.link = previous && `>${previous}`;
+};
+
+const setStartChannel: Edit = (model, data) => {
+  model.startChannel = /^[@#>!][^:]*$/.test(data) ? `${data}:1` : data;
+  model.controller = '';
+};
+
+function setRemote(model: Model, number: number): void {
+  if (number === model.remote.number) return;
+  model.link = '';
+  model.remote.number = number;
+  if (number === 0) model.remote = { ...model.remote, spread: 1, spreadsFirst: false };
+}
+
+const EDITS = new Map<string, Edit>(
+  Object.entries({
+    Controller: setController,
+    ModelControllerConnectionPort: setPort,
+    ModelControllerConnectionProtocol: setProtocol,
+    ModelChain: setLink,
+    ModelStartChannel: setStartChannel,
+    SmartRemote: (model, data) => setRemote(model, toInteger(data) + 1),
+    UseSmartRemote: (model, data) => setRemote(model, isYes(data) ? 1 : 0),
+    MaxCascadeRemotes: (model, data) => (model.remote.spread = Math.max(1, toInteger(data))),
+    CascadeOnPort: (model, data) => (model.remote.spreadsFirst = isYes(data)),
+    ModelControllerConnectionDMXChannel: (model, data) => {
+      if (toInteger(data) > 0) model.dmxChannel = toInteger(data);
+    },
+    ModelPixelTransparency: (model, data) => {
+      model.attributes.Transparency = String(toInteger(data));
+    },
+    Description: (model, data) => (model.description = data),
+  } satisfies Record<string, Edit>),
+);
