@@ -4,7 +4,7 @@ import { isPixelName, portKindOf } from './protocols';
 const DMX_SLOTS = 512;
 
 export const follows = (model: Model, previous?: Model): boolean =>
-  previous !== undefined && (model.link === `>${previous.name}` || model.link === previous.name);
+  previous !== undefined && model.link === `>${previous.name}`;
 
 /** A controller's models, one list for each chain, in the order that chains get channels. */
 export function chainsOf(controller: Controller, models: Model[]): Model[][] {

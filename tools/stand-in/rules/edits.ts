@@ -1,4 +1,4 @@
-import { toInteger, UNASSIGNED, type Model, type Show } from '../show/types';
+import { toInteger, toLink, UNASSIGNED, type Model, type Show } from '../show/types';
 import { linkToEndOfPort } from './chains';
 import { controllerOf } from './controllers';
 import { layOut, unassign } from './layout';
@@ -65,8 +65,7 @@ const setProtocol: Edit = (model, data, show) => {
 
 const setLink: Edit = (model, data) => {
   if (data === 'Beginning') model.startChannel = '1';
-  const previous = data === 'Beginning' ? '' : data.replace(/^>/, '');
-  model.link = previous && `>${previous}`;
+  model.link = toLink(data);
 };
 
 const setStartChannel: Edit = (model, data) => {

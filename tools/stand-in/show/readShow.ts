@@ -15,6 +15,7 @@ import {
 import {
   indexByName,
   toInteger,
+  toLink,
   type Controller,
   type Group,
   type Model,
@@ -116,7 +117,7 @@ function toModel(name: string, recorded: RecordedModel, sightings?: Sightings): 
     description: attributes.Description ?? '',
     controller: attributes.Controller ?? '',
     startChannel: attributes.StartChannel ?? '',
-    link: attributes.ModelChain ?? '',
+    link: toLink(attributes.ModelChain),
     port: toInteger(connection.Port),
     protocol: connection.Protocol ?? '',
     // A wired model that was never serial holds DMX channel 1, unseen; an unwired one holds 0.

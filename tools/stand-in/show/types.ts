@@ -100,5 +100,11 @@ export function indexByName<T extends { name: string }>(items: T[]): Map<string,
   return new Map(sorted.map((item) => [item.name, item]));
 }
 
+/** Reads `>Name`, a bare `Name` or `Beginning`. */
+export function toLink(text = ''): string {
+  const previous = text === 'Beginning' ? '' : text.replace(/^>/, '');
+  return previous && `>${previous}`;
+}
+
 /** Text that does not begin with a number counts as 0. */
 export const toInteger = (text: string | undefined): number => parseInt(text ?? '', 10) || 0;
