@@ -1,0 +1,233 @@
+import { describeDifference, differs } from '@/services/wiring/differences';
+import { controllersOf, stillFits, unmet } from '@/services/wiring/plan';
+import { verifyPlan } from '@/services/wiring/verifyPlan';
+import type { DesktopClient, DesktopEditor } from '@/services/xlights/DesktopClient';
+import type {
+  Change,
+  Difference,
+  EditOutcome,
+  EditProgress,
+  Plan,
+  Proofs,
+  Unfinished,
+} from '@/types/edit';
+import type { Show } from '@/types/show';
+import { groupBy } from '@/utils/collections';
+import { DesktopError } from '@/utils/failure';
+import { supportFor } from '@/utils/version';
+import { confirmShow } from './confirmShow';
+import { readShow, rereadParts } from './readShow';
+import { Rewirer, type Setback } from './Rewirer';
+
+export interface ApplyOptions {
+  /** An earlier edit that stopped part-way. It is finished if its plan is the one given. */
+  unfinished?: Unfinished | null;
+  onProgress?: (progress: EditProgress) => void;
+  onSlow?: (isSlow: boolean) => void;
+}
+
+const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+/** Models that caught a write meant for another, after a click on the desktop, and their followers. */
+function strayChanges(plan: Plan, before: Show, now: Show, { field }: Difference): Change[] {
+  const planned = new Set(plan.changes.map(({ model }) => model));
+  const altered = [...before.models.values()].flatMap(({ name, wiring }) => {
+    const current = now.models.get(name)?.wiring;
+    return current && !planned.has(name) && !isSame(current, wiring)
+      ? [{ name, wiring, current }]
+      : [];
+  });
+  const hit = altered.filter(
+    ({ wiring, current }) =>
+      current[field] !== wiring[field] ||
+      (field === 'chainAfter' && differs('handSetChannel', current, wiring)),
+  );
+  const followers = altered.filter(
+    (model) => !hit.includes(model) && hit.some(({ name }) => name === model.wiring.chainAfter),
+  );
+  return [...hit, ...followers].map(({ name, wiring }) => ({
+    model: name,
+    from: wiring,
+    to: wiring,
+  }));
+}
+
+/** One attempt at a plan: all of it, none of it, or an exact account. */
+class Edit {
+  private readonly editor: DesktopEditor;
+  private readonly rewirer: Rewirer;
+  private readonly proofs: Proofs;
+  private readonly earlier: Unfinished | null;
+  private readonly isResumed: boolean;
+  private readonly onProgress: (progress: EditProgress) => void;
+  private plan: Plan;
+  private show: Show;
+  private faults: string[] = [];
+
+  constructor(editor: DesktopEditor, show: Show, plan: Plan, options: ApplyOptions) {
+    this.editor = editor;
+    this.show = show;
+    this.plan = plan;
+    this.earlier = options.unfinished ?? null;
+    this.isResumed = this.earlier?.plan === plan;
+    this.proofs = this.earlier?.proofs ?? { sent: null, marked: new Map() };
+    this.rewirer = new Rewirer(editor, this.proofs);
+    this.onProgress = options.onProgress ?? (() => undefined);
+  }
+
+  async run(): Promise<EditOutcome> {
+    try {
+      this.onProgress({ text: 'Checking the desktop', done: 0 });
+      await this.catchUp();
+      if (!stillFits(this.show, this.plan, this.isResumed))
+        return { kind: 'outdated', after: this.show };
+      this.rewirer.noteAll(this.show, this.plan.changes);
+
+      const setback = (await this.checkReach()) ?? (await this.write());
+      if (setback) return await this.putBack(setback);
+
+      this.onProgress({ text: 'Reading it back', done: 0.9 });
+      const after = await this.readBack();
+      this.faults = verifyPlan(this.plan, this.before, after);
+      if (this.faults.length > 0) return await this.putBack(null);
+      if (this.proofs.marked.size > 0) return this.unfinished(null);
+      return { kind: 'done', plan: this.plan, before: this.before, after };
+    } catch (error) {
+      if (
+        !this.rewirer.hasWritten &&
+        (this.earlier || (!this.proofs.sent && this.proofs.marked.size === 0))
+      ) {
+        return { kind: 'failed', error };
+      }
+      return this.unfinished(error);
+    }
+  }
+
+  /** The show before the first attempt. */
+  private get before(): Show {
+    return this.earlier?.before ?? this.show;
+  }
+
+  private get involved(): string[] {
+    return [...this.plan.changes.map(({ model }) => model), ...this.plan.bystanders.keys()];
+  }
+
+  /** Rereads what the plan rests on, and the whole show if any of that has changed. */
+  private async catchUp(): Promise<void> {
+    const { editor, show } = this;
+    const [status, { controllers }, modelNames, groupNames] = await Promise.all([
+      confirmShow(editor, show.folder),
+      editor.getControllers(),
+      editor.getModelNames(),
+      editor.getGroupNames(),
+    ]);
+    if (supportFor(status.version) !== 'full')
+      throw new DesktopError({ kind: 'tooOld', version: status.version });
+
+    const hasSameOutline = isSame(
+      [controllers, modelNames, groupNames],
+      [show.controllers, show.modelNames, show.groupNames],
+    );
+    if (hasSameOutline && !this.earlier) {
+      const partsOf = ({ portMaps, models }: Show): unknown => [
+        controllersOf(this.plan).map((name) => portMaps.get(name)),
+        this.involved.map((name) => models.get(name)?.wiring),
+      ];
+      this.show = await rereadParts(editor, show, controllersOf(this.plan), this.involved);
+      if (isSame(partsOf(this.show), partsOf(show))) return;
+    }
+    this.onProgress({ text: 'Reading the show again', done: 0.05 });
+    if (this.earlier) await this.rewirer.claims.withdrawProofs(this.earlier.before);
+    this.show = await readShow(editor);
+  }
+
+  /** Models of one preview are in reach together, and the first claim comes before any write. */
+  private async checkReach(): Promise<Setback | null> {
+    const byPreview = groupBy(
+      this.plan.changes,
+      ({ model }) => this.show.models.get(model)?.layoutGroup ?? '',
+    );
+    for (const [change] of [...byPreview.values()].slice(1)) {
+      if (!change) continue;
+      this.onProgress({ text: `Reaching ${change.model}`, done: 0.1 });
+      const model = await this.editor.getModel(change.model);
+      if (!(await this.rewirer.claims.claim(model, this.show)))
+        return { kind: 'outOfReach', model };
+    }
+    return null;
+  }
+
+  private async write(): Promise<Setback | null> {
+    const { changes } = this.plan;
+    for (const [index, { model, to }] of changes.entries()) {
+      this.onProgress({ text: `Changing ${model}`, done: 0.15 + (0.75 * index) / changes.length });
+      const setback = await this.rewirer.rewire(this.show, model, to);
+      if (setback) return setback;
+    }
+    return null;
+  }
+
+  private async readBack(): Promise<Show> {
+    await this.rewirer.claims.withdrawProofs(this.show);
+    const [{ controllers }, after] = await Promise.all([
+      this.editor.getControllers(),
+      rereadParts(this.editor, this.show, controllersOf(this.plan), this.involved),
+    ]);
+    this.rewirer.noteAll(after, this.plan.changes);
+    return { ...after, controllers };
+  }
+
+  private async putBack(setback: Setback | null): Promise<EditOutcome> {
+    this.onProgress({ text: 'Putting back what was done', done: 0.9 });
+    const undoing = [...this.plan.changes].reverse();
+    if (setback?.kind === 'ignored') {
+      this.faults = [describeDifference(setback.difference)];
+      const strays = strayChanges(
+        this.plan,
+        this.show,
+        await readShow(this.editor),
+        setback.difference,
+      );
+      this.plan = { ...this.plan, changes: [...strays, ...this.plan.changes] };
+      undoing.unshift(...strays);
+    }
+    for (const { model, from } of undoing) await this.rewirer.rewire(this.show, model, from);
+
+    const after = await this.readBack();
+    const leftOver = unmet(
+      after,
+      undoing.map(({ model, from }) => [model, from]),
+    );
+    if (leftOver.length > 0 || this.proofs.marked.size > 0) {
+      if (setback?.kind === 'outOfReach') this.faults = [`${setback.model.name} is out of reach`];
+      return this.unfinished(null);
+    }
+    return setback?.kind === 'outOfReach'
+      ? { ...setback, after }
+      : { kind: 'notApplied', differences: this.faults, after };
+  }
+
+  private unfinished(error: unknown): EditOutcome {
+    const { plan, before, proofs } = this;
+    return {
+      kind: 'unfinished',
+      error,
+      differences: this.faults,
+      report: this.rewirer.report(plan.changes),
+      unfinished: { plan, before, proofs },
+    };
+  }
+}
+
+/** Writes a plan that was made from `show`, which must hold every model and group. */
+export function applyPlan(
+  client: DesktopClient,
+  show: Show,
+  plan: Plan,
+  options: ApplyOptions = {},
+): Promise<EditOutcome> {
+  return client.edit(
+    (editor) => new Edit(editor, show, plan, options).run(),
+    options.onSlow ?? (() => undefined),
+  );
+}

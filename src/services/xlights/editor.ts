@@ -1,0 +1,119 @@
+import type { Address } from '@/types/connection';
+import type { Controller, Model, Wiring, WiringField } from '@/types/show';
+import { remoteNumber, sameProtocol } from '@/utils/protocols';
+import type { DesktopEditor } from './DesktopClient';
+import { commandPath } from './http';
+import { parseAutoLayoutNames } from './parseControllers';
+import { protocolIndex } from './protocolIndex';
+import { CONTROLLERS_PATH, createReader, type Send, VERSION_PATH } from './reader';
+
+const HAND_SET_INDEX = 0;
+const UNASSIGNED_INDEX = 1;
+const FIRST_CONTROLLER_INDEX = 2;
+const MAX_PROTOCOL_TRIES = 6;
+
+interface EditorParts {
+  address: Address;
+  read: Send;
+  write: Send;
+  pause: (ms: number) => Promise<void>;
+}
+
+export function createEditor({ address, read, write, pause }: EditorParts): DesktopEditor {
+  const reader = createReader(read, address);
+
+  const send = (model: string, key: string, data: string | number | boolean): Promise<string> =>
+    write(commandPath('setModelProperty', { model, key, data: String(data) }));
+
+  async function set(model: string, key: string, data: string | number | boolean): Promise<Model> {
+    await send(model, key, data);
+    return reader.getModel(model);
+  }
+
+  async function settle(): Promise<void> {
+    await pause(120);
+    await read(VERSION_PATH);
+    await pause(30);
+  }
+
+  /** Read at the last moment, because xLights does not check the index. */
+  async function controllerIndex({ controllerName, handSetChannel }: Wiring): Promise<number> {
+    if (controllerName === null) return handSetChannel === null ? UNASSIGNED_INDEX : HAND_SET_INDEX;
+    const position = parseAutoLayoutNames(await read(CONTROLLERS_PATH)).indexOf(controllerName);
+    return position < 0 ? -1 : FIRST_CONTROLLER_INDEX + position;
+  }
+
+  /** The desktop's list varies by release, so a miss is corrected from what it set instead. */
+  async function setProtocol(
+    model: Model,
+    wanted: string | null,
+    host: Controller | undefined,
+  ): Promise<Model> {
+    const expected = protocolIndex(host, wanted);
+    const tried = new Set<number>();
+    let current = model;
+    for (
+      let index = expected;
+      index >= 0 && !tried.has(index) && tried.size < MAX_PROTOCOL_TRIES;
+    ) {
+      tried.add(index);
+      const previous = current.wiring.protocol;
+      current = await set(model.name, 'ModelControllerConnectionProtocol', index);
+      const { protocol } = current.wiring;
+      if (sameProtocol(protocol, wanted) || sameProtocol(protocol, previous)) break;
+      index += protocolIndex(host, protocol) > expected ? -1 : 1;
+    }
+    return current;
+  }
+
+  async function setWiring(
+    model: Model,
+    field: WiringField,
+    wanted: Wiring,
+    host: Controller | undefined,
+  ): Promise<Model> {
+    const { name } = model;
+    switch (field) {
+      case 'controllerName': {
+        const index = await controllerIndex(wanted);
+        return index < 0 ? model : set(name, 'Controller', index);
+      }
+      case 'handSetChannel':
+        return wanted.handSetChannel
+          ? set(name, 'ModelStartChannel', wanted.handSetChannel)
+          : model;
+      case 'port':
+        return set(name, 'ModelControllerConnectionPort', wanted.port ?? 0);
+      case 'protocol':
+        return setProtocol(model, wanted.protocol, host);
+      case 'smartRemote':
+        return set(
+          name,
+          'SmartRemote',
+          wanted.smartRemote ? remoteNumber(wanted.smartRemote) - 1 : -1,
+        );
+      case 'cascadeRemotes':
+        return set(name, 'MaxCascadeRemotes', wanted.cascadeRemotes);
+      case 'cascadeOnPort':
+        return set(name, 'CascadeOnPort', wanted.cascadeOnPort);
+      case 'dmxChannel':
+        return set(name, 'ModelControllerConnectionDMXChannel', wanted.dmxChannel ?? 1);
+      case 'chainAfter':
+        // This key resets a hand-set start channel to 1.
+        if (model.wiring.handSetChannel !== null) return model;
+        return set(name, 'ModelChain', wanted.chainAfter ? `>${wanted.chainAfter}` : 'Beginning');
+    }
+  }
+
+  return {
+    ...reader,
+    settle,
+    setWiring,
+    setTransparency: (model, value) => set(model, 'ModelPixelTransparency', value),
+    async releaseSelection(group) {
+      await send(group, 'SubModels', 1);
+      await read(VERSION_PATH);
+      await settle();
+    },
+  };
+}

@@ -1,0 +1,29 @@
+export const unique = <T>(items: Iterable<T>): T[] => [...new Set(items)];
+
+export const isPresent = <T>(item: T | null | undefined): item is T =>
+  item !== null && item !== undefined;
+
+export const oneTo = (count: number): number[] =>
+  Array.from({ length: count }, (_, index) => index + 1);
+
+/** Hermes has no Map.groupBy. Items whose key is null are left out. */
+export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K | null): Map<K, T[]> {
+  const groups = new Map<K, T[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (key === null) continue;
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** Computes once for each immutable input, and lets go of the result with the input. */
+export function memoize<K extends object, V>(compute: (input: K) => V): (input: K) => V {
+  const results = new WeakMap<K, V>();
+  return (input) => {
+    if (!results.has(input)) results.set(input, compute(input));
+    return results.get(input) as V;
+  };
+}
