@@ -4,30 +4,31 @@ import { concernsOneItem, failureOf } from '@/utils/failure';
 
 type Read<T> = (name: string) => Promise<T>;
 
-/** A copy of `known` with `names` read afresh. One odd item is noted, and costs no other. */
+/** A copy of `known` with `names` read afresh. Those that `skip` lets pass are left out. */
 async function readEach<T>(
   known: ReadonlyMap<string, T>,
   names: readonly string[],
   read: Read<T>,
-  unreadable: string[],
+  skip: (name: string, error: unknown) => boolean,
 ): Promise<Map<string, T>> {
-  const items = new Map(known);
-  await Promise.all(
-    names.map(async (name) => {
-      try {
-        items.set(name, await read(name));
-      } catch (error) {
-        if (!concernsOneItem(error)) throw error;
-        items.delete(name);
-        const failure = failureOf(error);
-        if (failure?.kind !== 'missing')
-          unreadable.push(failure?.kind === 'unreadable' ? failure.what : name);
-      }
-    }),
+  const fresh = await Promise.all(
+    names.map((name) =>
+      read(name).catch((error: unknown) => {
+        if (skip(name, error)) return null;
+        throw error;
+      }),
+    ),
   );
+  const items = new Map(known);
+  names.forEach((name, index) => {
+    const item = fresh[index];
+    if (item) items.set(name, item);
+    else items.delete(name);
+  });
   return items;
 }
 
+/** One odd item is noted, and costs no other. */
 export async function readShow(reader: DesktopReader): Promise<Show> {
   const [{ folder }, list, modelNames, groupNames] = await Promise.all([
     reader.getStatus(),
@@ -37,15 +38,20 @@ export async function readShow(reader: DesktopReader): Promise<Show> {
   ]);
   const { controllers } = list;
   const unreadable = list.unreadable.map(({ name }) => name);
+  const noteOdd = (what: string) => (name: string, error: unknown) => {
+    const kind = failureOf(error)?.kind;
+    if (kind !== 'missing') unreadable.push(`${what} ${name}`);
+    return kind === 'http' || concernsOneItem(error);
+  };
   const [portMaps, models, groups] = await Promise.all([
     readEach(
       new Map(),
       controllers.map(({ name }) => name),
       reader.getPortMap,
-      unreadable,
+      noteOdd('the ports of'),
     ),
-    readEach(new Map(), modelNames, reader.getModel, unreadable),
-    readEach(new Map(), groupNames, reader.getGroup, unreadable),
+    readEach(new Map(), modelNames, reader.getModel, noteOdd('model')),
+    readEach(new Map(), groupNames, reader.getGroup, noteOdd('group')),
   ]);
   return { folder, controllers, modelNames, groupNames, portMaps, models, groups, unreadable };
 }
@@ -57,9 +63,10 @@ export async function rereadParts(
   controllerNames: string[],
   modelNames: string[],
 ): Promise<Show> {
+  const skip = (_name: string, error: unknown): boolean => concernsOneItem(error);
   const [portMaps, models] = await Promise.all([
-    readEach(show.portMaps, controllerNames, reader.getPortMap, []),
-    readEach(show.models, modelNames, reader.getModel, []),
+    readEach(show.portMaps, controllerNames, reader.getPortMap, skip),
+    readEach(show.models, modelNames, reader.getModel, skip),
   ]);
   return { ...show, portMaps, models };
 }

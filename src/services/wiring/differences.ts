@@ -34,7 +34,8 @@ export function differs(field: WiringField, actual: Wiring, wanted: Wiring): boo
         !sameProtocol(actual.protocol, wanted.protocol)
       );
     case 'smartRemote':
-      return isOff && kind === 'pixel';
+      // xLights keeps a remote through a change to a serial or matrix protocol.
+      return isOff && wanted.port !== null;
     case 'cascadeRemotes':
     case 'cascadeOnPort':
       return isOff && kind === 'pixel' && wanted.smartRemote !== null;

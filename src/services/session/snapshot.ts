@@ -1,0 +1,149 @@
+import { nameSet } from '@/services/wiring/listings';
+import type { ControllerList, DesktopStatus, Model, ModelGroup, PortMap, Show } from '@/types/show';
+import { failureOf } from '@/utils/failure';
+
+export interface Parts {
+  status: DesktopStatus;
+  controllers: ControllerList;
+  modelNames: string[];
+  groupNames: string[];
+  portMap: PortMap;
+  model: Model;
+  group: ModelGroup;
+}
+
+export type PartKind = keyof Parts;
+export type ItemKind = 'portMap' | 'model' | 'group';
+export type Item = [kind: PartKind, name: string];
+
+const ITEM_WORDS: Record<ItemKind, string> = {
+  portMap: 'the ports of',
+  model: 'model',
+  group: 'group',
+};
+
+export const isItem = (kind: PartKind): kind is ItemKind => kind in ITEM_WORDS;
+
+export interface Snapshot {
+  show: Show;
+  hasControllers: boolean;
+  hasModelNames: boolean;
+  hasGroupNames: boolean;
+  /** Why an item that the desktop did answer for could not be read. */
+  failures: Record<ItemKind, ReadonlyMap<string, unknown>>;
+  /** Port maps, models and groups that have been answered for, and how many there are. */
+  loaded: number;
+  total: number;
+  isComplete: boolean;
+}
+
+const NO_NAMES: string[] = [];
+const NO_CONTROLLERS: ControllerList = { controllers: [], unreadable: [] };
+
+/** Gathers parts as they arrive, and builds a new snapshot only when one has changed. */
+export class SnapshotBuilder {
+  private readonly parts: { [K in PartKind]: Map<string, Parts[K]> } = {
+    status: new Map(),
+    controllers: new Map(),
+    modelNames: new Map(),
+    groupNames: new Map(),
+    portMap: new Map(),
+    model: new Map(),
+    group: new Map(),
+  };
+  private readonly failures: Record<ItemKind, Map<string, unknown>> = {
+    portMap: new Map(),
+    model: new Map(),
+    group: new Map(),
+  };
+  private built: Snapshot | null = null;
+
+  /** Gives the part's previous value. */
+  put<K extends PartKind>(kind: K, name: string, data: Parts[K]): Parts[K] | undefined {
+    const previous = this.parts[kind].get(name);
+    this.parts[kind].set(name, data);
+    const hadFailed = isItem(kind) && this.failures[kind].delete(name);
+    if (previous !== data || hadFailed) this.built = null;
+    return previous;
+  }
+
+  /** What was read outlives a lost link, but not the desktop's word that it is gone or odd. */
+  fail(kind: PartKind, name: string, error: unknown): boolean {
+    const failure = failureOf(error);
+    if (failure && failure.kind !== 'unreachable' && isItem(kind)) {
+      if (failure.kind !== 'http') this.parts[kind].delete(name);
+      if (!this.parts[kind].has(name)) this.failures[kind].set(name, error);
+      this.built = null;
+    }
+    return failure !== null;
+  }
+
+  hasNews(published: Snapshot): boolean {
+    return this.built !== published;
+  }
+
+  build(): Snapshot {
+    return (this.built ??= this.assemble());
+  }
+
+  /** Items whose name has left the show's lists are left out. */
+  private among<K extends ItemKind>(
+    kind: K,
+    names: readonly string[] | undefined,
+  ): Map<string, Parts[K]> {
+    const items = new Map<string, Parts[K]>(this.parts[kind]);
+    if (names) {
+      const listed = nameSet(names);
+      for (const name of items.keys()) if (!listed.has(name)) items.delete(name);
+    }
+    return items;
+  }
+
+  private assemble(): Snapshot {
+    const list = this.parts.controllers.get('');
+    const { controllers, unreadable: oddControllers } = list ?? NO_CONTROLLERS;
+    const names = {
+      portMap: list && controllers.map(({ name }) => name),
+      model: this.parts.modelNames.get(''),
+      group: this.parts.groupNames.get(''),
+    };
+    const kinds = Object.keys(ITEM_WORDS) as ItemKind[];
+    const failed = kinds.flatMap((kind) =>
+      [...this.failures[kind]]
+        .filter(([name]) => nameSet(names[kind] ?? NO_NAMES).has(name))
+        .map(([name, error]) => ({
+          what: `${ITEM_WORDS[kind]} ${name}`,
+          isGone: failureOf(error)?.kind === 'missing',
+        })),
+    );
+    const show: Show = {
+      folder: this.parts.status.get('')?.folder ?? null,
+      controllers,
+      modelNames: names.model ?? NO_NAMES,
+      groupNames: names.group ?? NO_NAMES,
+      portMaps: this.among('portMap', names.portMap),
+      models: this.among('model', names.model),
+      groups: this.among('group', names.group),
+      unreadable: [
+        ...oddControllers.map(({ name }) => name),
+        ...failed.filter(({ isGone }) => !isGone).map(({ what }) => what),
+      ],
+    };
+    const loaded = show.portMaps.size + show.models.size + show.groups.size + failed.length;
+    const total = controllers.length + show.modelNames.length + show.groupNames.length;
+    return {
+      show,
+      hasControllers: list !== undefined,
+      hasModelNames: names.model !== undefined,
+      hasGroupNames: names.group !== undefined,
+      failures: {
+        portMap: new Map(this.failures.portMap),
+        model: new Map(this.failures.model),
+        group: new Map(this.failures.group),
+      },
+      loaded,
+      total,
+      isComplete: kinds.every((kind) => names[kind] !== undefined) && loaded >= total,
+    };
+  }
+}
