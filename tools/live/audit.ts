@@ -74,6 +74,7 @@ function auditMoved(before: Show, after: Show, draft: ModelEdit): string[] {
     'its port map entry': entry !== undefined,
     'its remote': port?.kind !== 'pixel' || entry?.smartRemote === draft.smartRemote,
     'its protocol': is?.wiring.protocol?.toLowerCase() === draft.protocol?.toLowerCase(),
+    'its start channel': isHandSet || is?.startChannel?.startsWith(`!${draft.controllerName}:`),
     'its transparency': is?.transparency === was?.transparency,
     'its hand-set channel': !isHandSet || is?.startChannel === was?.startChannel,
     'its DMX channel':

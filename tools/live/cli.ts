@@ -2,9 +2,9 @@ import { parseArgs } from 'node:util';
 import { DEFAULT_PORT, TIMEOUT_SECONDS } from '@/constants/limits';
 import type { DesktopClient } from '@/services/xlights/DesktopClient';
 import { createHttpClient } from '@/services/xlights/httpClient';
-import { connectionForm } from '@/utils/address';
 import { DesktopError, messageOf } from '@/utils/failure';
 import { supportFor } from '@/utils/version';
+import { parseAddress } from '../parseAddress';
 import { move } from './move';
 import { type Options, OPTIONS, USAGE } from './options';
 import { show } from './show';
@@ -22,9 +22,7 @@ async function main(): Promise<string> {
   if (!command) throw new Error(USAGE);
 
   const { host = '127.0.0.1', port = String(DEFAULT_PORT) } = values;
-  const form = connectionForm.safeParse({ host, port, label: '' });
-  if (!form.success) throw new Error(form.error.issues.map(({ message }) => message).join('\n'));
-  const address = form.data;
+  const address = parseAddress(host, port);
   const client = createHttpClient({ address, timeoutMs: () => TIMEOUT_SECONDS.default * 1000 });
 
   const { version } = await client.getStatus();

@@ -58,9 +58,13 @@ export async function uploadOutputs(
   }
 }
 
+export const reachesController = ({ ip }: Controller): Promise<boolean> =>
+  answersHttp(ip.trim(), CONTROLLER_TIMEOUT_MS);
+
 /** xLights gives no reason for a failure; whether the phone reaches the controller is a clue. */
-export async function suggestCause({ ip }: Controller): Promise<string> {
-  return (await answersHttp(ip, CONTROLLER_TIMEOUT_MS))
+export async function suggestCause(controller: Controller): Promise<string> {
+  const { ip } = controller;
+  return (await reachesController(controller))
     ? `This phone does reach ${ip}, so it has power and a cable. Check its make, model and FPP proxy in xLights, and that the desktop reaches it too.`
     : `This phone can't reach ${ip} either. Check the controller's power and cable. If it sits behind an FPP proxy, check that one instead.`;
 }

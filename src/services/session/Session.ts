@@ -51,6 +51,7 @@ export class Session {
   private readonly errors = new Map<PartKind, unknown>();
   private readonly reconciling = new Set<string>();
   private behindSince = 0;
+  private isInFront = true;
   private folder: string | null | undefined;
   private heartbeat: ReturnType<typeof setInterval> | null = null;
   private backgroundStart: ReturnType<typeof setTimeout> | undefined;
@@ -117,7 +118,12 @@ export class Session {
     await Promise.allSettled([...reads, this.cache.read('status')]);
   }
 
-  /** The phone changed network or came back to the front. */
+  setInFront(isInFront: boolean): void {
+    this.isInFront = isInFront;
+    if (isInFront) this.reconnect();
+  }
+
+  /** For when the phone has changed network or come back to the front. */
   reconnect(): void {
     this.link.setState({ isUp: false });
     void this.refresh();
@@ -136,7 +142,7 @@ export class Session {
   }
 
   private beat(): void {
-    if (this.uploads.isBusy || this.edits.store.getState().progress) return;
+    if (!this.isInFront || this.uploads.isBusy || this.edits.store.getState().progress) return;
     const kind = failureOf(this.link.getState().error)?.kind;
     void (kind === 'unreachable' || kind === 'http' || kind === 'notXLights'
       ? this.refresh()

@@ -23,6 +23,9 @@ export const namesOnController = (show: Show, controller: string): string[] =>
     ...modelsOn(show, controller).map(({ name }) => name),
   ]);
 
+const unlistedNames = (show: Show): string[] =>
+  show.modelNames.filter((name) => listingsOf(show, name).length === 0);
+
 /** Decides what to read next: what is in view, then the rest of the show behind it. */
 export class ShowLoader {
   private readonly cache: ShowCache;
@@ -72,6 +75,27 @@ export class ShowLoader {
     await Promise.all(itemsOf('model', names).map((item) => this.readItem(item, 'visible', 0)));
   }
 
+  /** Reads all that it takes to know which models these controllers' port maps leave out. */
+  async loadUnlisted(controllers: string[]): Promise<void> {
+    const { cache } = this;
+    const readKnown = (items: Item[]): Promise<unknown> =>
+      Promise.all(items.map((item) => this.readItem(item, 'visible', Infinity)));
+    await readKnown([
+      ['modelNames', ''],
+      ...itemsOf(
+        'portMap',
+        cache.current.show.controllers.map(({ name }) => name),
+      ),
+    ]);
+    const { show } = cache.current;
+    await readKnown(
+      itemsOf('model', [
+        ...unlistedNames(show),
+        ...controllers.flatMap((name) => namesOnController(show, name)),
+      ]),
+    );
+  }
+
   stop(): void {
     this.generation++;
     this.pass = null;
@@ -112,8 +136,7 @@ export class ShowLoader {
       ),
     );
     // Models that no port map lists come first: any that xLights left out are among them.
-    const { show } = cache.current;
-    const unlisted = modelNames.filter((name) => listingsOf(show, name).length === 0);
+    const unlisted = unlistedNames(cache.current.show);
     await readInTurn([
       ...itemsOf('model', unique([...unlisted, ...modelNames])),
       ...itemsOf('group', groupNames),

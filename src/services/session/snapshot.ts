@@ -1,6 +1,6 @@
 import { nameSet } from '@/services/wiring/listings';
 import type { ControllerList, DesktopStatus, Model, ModelGroup, PortMap, Show } from '@/types/show';
-import { failureOf } from '@/utils/failure';
+import { DesktopError, failureOf } from '@/utils/failure';
 
 export interface Parts {
   status: DesktopStatus;
@@ -35,6 +35,15 @@ export interface Snapshot {
   loaded: number;
   total: number;
   isComplete: boolean;
+}
+
+/** Why a model or group is not in the snapshot, or undefined if it may still arrive. */
+export function failureFor(snapshot: Snapshot, kind: 'model' | 'group', name: string): unknown {
+  const { show, failures, hasModelNames, hasGroupNames } = snapshot;
+  const [hasNames, names] =
+    kind === 'model' ? [hasModelNames, show.modelNames] : [hasGroupNames, show.groupNames];
+  const isGone = hasNames && !nameSet(names).has(name);
+  return isGone ? new DesktopError({ kind: 'missing', name }) : failures[kind].get(name);
 }
 
 const NO_NAMES: string[] = [];

@@ -28,7 +28,18 @@ export const portName = ({ kind, number }: PortRef): string =>
 export const portTitle = ({ kind, number }: PortRef): string =>
   `${PORT_KIND_NAMES[kind]} port ${number}`;
 
-export const stringName = (string: number, of: number): string => `string ${string} of ${of}`;
+interface Strand {
+  string: number | null;
+  stringCount: number;
+  smartRemote: string | null;
+}
+
+/** `string 2 of 4 · remote A`, or as much of it as applies. */
+export const stringAndRemote = ({ string, stringCount, smartRemote }: Strand): string =>
+  dotted(
+    string !== null && `string ${string} of ${stringCount}`,
+    smartRemote && `remote ${smartRemote}`,
+  );
 
 export const hardwareName = ({ vendor, model }: Controller): string =>
   [vendor, model].filter(Boolean).join(' ') || 'No vendor';

@@ -6,18 +6,24 @@ import { portName } from './labels';
 import { bystandersOf } from './plan';
 import { portOf } from './strings';
 
+function chainOf(show: Show, member: string): Model[] {
+  const model = show.models.get(member);
+  return model ? chainMembers(show, model.wiring) : [];
+}
+
 /** The order that a broken chain would get: sound links stay, and what is lit now goes first. */
-export function suggestedOrder(show: Show, member: Model): string[] {
+export function suggestedOrder(show: Show, member: string): string[] {
   const isLit = ({ name }: Model): number => Number(listingsOf(show, name).length > 0);
-  const members = [...chainMembers(show, member.wiring)].sort((a, b) => isLit(b) - isLit(a));
+  const members = chainOf(show, member).sort((a, b) => isLit(b) - isLit(a));
   return walkChain(linksOf(members)).order;
 }
 
 /** Links a chain in the given order. Null if that is no longer the chain's set of models. */
-export function planRepair(show: Show, member: Model, order: string[]): Plan | null {
-  const members = chainMembers(show, member.wiring);
-  const { controllerName } = member.wiring;
-  const port = portOf(member.wiring);
+export function planRepair(show: Show, member: string, order: string[]): Plan | null {
+  const members = chainOf(show, member);
+  const wiring = members[0]?.wiring;
+  const controllerName = wiring?.controllerName ?? null;
+  const port = wiring && portOf(wiring);
   const isSameSet =
     members.length === order.length && members.every(({ name }) => order.includes(name));
   if (!isSameSet || !port || controllerName === null) return null;

@@ -1,6 +1,6 @@
 import type { Controller, Show } from '@/types/show';
 import { memoize } from '@/utils/collections';
-import { inNaturalOrder, matcher, parseWholeNumber, searchable } from '@/utils/text';
+import { inNaturalOrder, matcher, searchable } from '@/utils/text';
 import { absoluteStart, controllerAt, controllerOf } from './channels';
 import { modelsOn } from './chains';
 import { listingsOn } from './listings';
@@ -39,11 +39,10 @@ export function searchControllers(controllers: readonly Controller[], query: str
   return controllers.filter(({ name, ip }) => matches(`${searchable(name)} ${searchable(ip)}`));
 }
 
-/** The models that the query's number, read as an absolute channel, falls on. */
-export function ownersOfChannel(show: Show, query: string): string[] {
-  const channel = parseWholeNumber(query);
-  const controller = channel === null ? undefined : controllerAt(show, channel);
-  if (channel === null || !controller) return [];
+/** The models that an absolute channel falls on. */
+export function ownersOfChannel(show: Show, channel: number): string[] {
+  const controller = controllerAt(show, channel);
+  if (!controller) return [];
   const listed = listingsOn(show, controller.name)
     .filter(
       ({ entry }) => entry.startChannel <= channel && channel < entry.startChannel + entry.channels,
@@ -62,7 +61,6 @@ export function filterModels(
   filter: ModelFilter,
   troubled: ReadonlySet<string>,
 ): string[] {
-  if (countFilters(filter) === 0) return names;
   return names.filter((name) => {
     const model = show.models.get(name);
     if (!model) return false;

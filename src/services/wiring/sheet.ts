@@ -1,8 +1,9 @@
 import escapeHtml from 'escape-html';
 import Papa from 'papaparse';
 import type { Controller } from '@/types/show';
+import { dotted } from '@/utils/text';
 import { formatDate } from '@/utils/time';
-import { PORT_KIND_NAMES, stringName } from './labels';
+import { PORT_KIND_NAMES, stringAndRemote } from './labels';
 import type { ChainEntry, Port } from './ports';
 
 export interface Sheet {
@@ -26,15 +27,8 @@ const COLUMNS = [
 /** What a spreadsheet would turn into a formula, a number or a date, such as `=A1`, `007`, `1-2`. */
 const NOT_READ_AS_TEXT = /^\s*[=+\-@]|^[\t\r]|^\d+([-/.,:e]\d+)?%?$/i;
 
-function notesOn({ string, stringCount, smartRemote, listed }: ChainEntry): string {
-  return [
-    string !== null && stringName(string, stringCount),
-    smartRemote && `remote ${smartRemote}`,
-    !listed && 'left out of the port map',
-  ]
-    .filter(Boolean)
-    .join(', ');
-}
+const notesOn = (entry: ChainEntry): string =>
+  dotted(stringAndRemote(entry), !entry.listed && 'left out of the port map');
 
 const rowsOf = ({ kind, number, models }: Port): Row[] =>
   models.map((entry) => [
@@ -65,7 +59,7 @@ const htmlRow = (tag: 'td' | 'th', row: Row): string =>
 
 /** One table a page, because iOS does not repeat a table's head when it prints. */
 function toPage(header: string[], ports: Port[]): string {
-  const title = escapeHtml(header.filter(Boolean).join(' · '));
+  const title = escapeHtml(dotted(...header));
   const rows = ports.flatMap((port) =>
     port.models.length > 0
       ? rowsOf(port)

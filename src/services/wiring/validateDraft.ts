@@ -3,7 +3,7 @@ import type { Controller, Model, Show, Wiring } from '@/types/show';
 import { portKindOf, sameProtocol } from '@/utils/protocols';
 import { listOf } from '@/utils/text';
 import { chainMembers, isChained, linksOf, linksWithout, modelsOn, walkChain } from './chains';
-import { absoluteStart, channelCount, findController } from './channels';
+import { absoluteStart, channelCount, controllerOf, findController } from './channels';
 import {
   chainChoices,
   lastPort,
@@ -15,6 +15,7 @@ import {
 } from './draft';
 import { portName, samePort } from './labels';
 import { listingsOn } from './listings';
+import { parseStartChannel } from './startChannel';
 import { portOf } from './strings';
 
 export interface Refusal {
@@ -38,6 +39,21 @@ const othersOnPort = ({ show, model, controller, port }: Subject): Model[] =>
   modelsOn(show, controller.name).filter(
     (other) => other.name !== model.name && samePort(portOf(other.wiring), port),
   );
+
+/** A start channel of `>Model:1` or `@Model:1` goes wherever that model goes. */
+function checkDependants({ show, model, controller }: Subject): string | null {
+  if (controller.name === controllerOf(show, model)) return null;
+  const dragged = [...show.models.values()].filter(({ wiring }) => {
+    const typed = wiring.port === null ? null : parseStartChannel(wiring.handSetChannel ?? '');
+    return (
+      (typed?.kind === 'afterModel' || typed?.kind === 'withModel') && typed.name === model.name
+    );
+  });
+  const names = listOf(dragged.map(({ name }) => name));
+  return dragged.length === 0
+    ? null
+    : `The start channel of ${names} is set from ${model.name}, and would be dragged to ${controller.name} with it. Move ${names} first, or change that on the desktop.`;
+}
 
 function checkPort(subject: Subject): string | null {
   const { show, model, draft, controller, port } = subject;
@@ -124,6 +140,7 @@ function checkPosition({ show, model, draft, port, wanted }: Subject): string | 
 }
 
 const CHECKS: [keyof ModelEdit, (subject: Subject) => string | null][] = [
+  ['controllerName', checkDependants],
   ['port', checkPort],
   ['protocol', checkProtocol],
   ['smartRemote', checkRemote],

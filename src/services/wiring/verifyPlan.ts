@@ -1,6 +1,7 @@
 import type { Plan } from '@/types/edit';
 import type { Show } from '@/types/show';
 import { unique } from '@/utils/collections';
+import { chainKey } from './chains';
 import { controllerOf, findController } from './channels';
 import { controllersOf, unmet } from './plan';
 import { portsOf } from './ports';
@@ -12,10 +13,20 @@ export function leftOutOf(show: Show, controllerName: string): string[] {
   return unique(entries.filter(({ listed }) => !listed).map(({ modelName }) => modelName));
 }
 
+/** xLights can leave a model that it has relinked on start channel 1, off its controller. */
+const notLaidOut = ({ changes }: Plan, after: Show): string[] =>
+  changes.flatMap(({ model, to }) => {
+    const typed = after.models.get(model)?.startChannel ?? '';
+    const isOff = chainKey(to) !== null && !typed.startsWith(`!${to.controllerName}:`);
+    return isOff
+      ? [`${model} has the start channel ${typed}, not one on ${to.controllerName}`]
+      : [];
+  });
+
 /** What is wrong with the show after a plan was written; empty for a verified edit. */
 export function verifyPlan(plan: Plan, before: Show, after: Show): string[] {
   const wanted = [...plan.bystanders, ...plan.changes.map(({ model, to }) => [model, to] as const)];
-  const wrong = unmet(after, wanted);
+  const wrong = [...unmet(after, wanted), ...notLaidOut(plan, after)];
   const { mustBeListed } = plan;
   if (wrong.length > 0 || mustBeListed === null) return wrong;
 

@@ -1,0 +1,38 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export const fieldBox = (error?: string): string =>
+  `min-h-12 rounded-field border-2 bg-field ${error ? 'border-bad' : 'border-rule'}`;
+
+/** A control with its label above and its error or hint below. */
+export const Field = ({
+  label,
+  hint,
+  error,
+  children,
+}: PropsWithChildren<FieldProps>): ReactElement => (
+  <View className="gap-1">
+    <Text variant="label">{label}</Text>
+    {children}
+    {error ? (
+      <View role="alert" aria-live="polite" className="flex-row gap-1">
+        <Icon name="alert-circle" color="bad" size={18} />
+        <Text color="bad" className="flex-1">
+          {error}
+        </Text>
+      </View>
+    ) : hint ? (
+      <Text variant="caption" color="quiet">
+        {hint}
+      </Text>
+    ) : null}
+  </View>
+);

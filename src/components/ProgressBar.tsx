@@ -1,0 +1,20 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ACCENT_GRADIENT } from '@/constants/theme';
+
+export function ProgressBar({ label, done }: { label: string; done: number }): ReactElement {
+  const percent = Math.round(done * 100);
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      className="h-1.5 overflow-hidden rounded-full bg-rule"
+    >
+      <LinearGradient {...ACCENT_GRADIENT} style={{ height: '100%', width: `${percent}%` }} />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ComponentRef, PropsWithChildren, ReactElement, Ref } from 'react';
+import { Platform, type RefreshControlProps, ScrollView, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import type { Refresh } from '@/hooks/useVisit';
+import { PullToRefresh } from './PullToRefresh';
+
+function usePull(refresh: Refresh | undefined): ReactElement<RefreshControlProps> | undefined {
+  const { accent } = usePalette();
+  return (
+    refresh && (
+      <PullToRefresh
+        refreshing={refresh.isRefreshing}
+        onRefresh={refresh.refresh}
+        tintColor={accent}
+      />
+    )
+  );
+}
+
+/** A screen's content as a stack of cards. */
+export function Page({
+  refresh,
+  ref,
+  children,
+}: PropsWithChildren<{
+  refresh?: Refresh;
+  ref?: Ref<ComponentRef<typeof ScrollView>>;
+}>): ReactElement {
+  return (
+    <ScrollView
+      ref={ref}
+      refreshControl={usePull(refresh)}
+      keyboardShouldPersistTaps="handled"
+      className="web:overscroll-contain"
+    >
+      <View className="gap-3 px-3 pb-4 pt-1">{children}</View>
+    </ScrollView>
+  );
+}
+
+const Gap = (): ReactElement => <View className="h-2" />;
+const LIST_PADDING = { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 16 };
+const VIEWABILITY = { minimumViewTime: 50 };
+const FROM_THE_TOP = { disabled: true };
+
+type ListProps<T> = FlashListProps<T> & { refresh: Refresh; ref?: Ref<FlashListRef<T>> };
+
+/** A screen's content as a long list of cards. */
+export function List<T>({ refresh, ...list }: ListProps<T>): ReactElement {
+  return (
+    <FlashList
+      refreshControl={usePull(refresh)}
+      ItemSeparatorComponent={Gap}
+      contentContainerStyle={LIST_PADDING}
+      viewabilityConfig={VIEWABILITY}
+      maintainVisibleContentPosition={FROM_THE_TOP}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+      {...list}
+    />
+  );
+}

@@ -1,0 +1,20 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import type { Network } from '@/services/device/diagnose';
+import { watchNetwork } from '@/services/device/network';
+
+const NetworkContext = createContext<Network>('local');
+
+export function NetworkProvider({ children }: PropsWithChildren): ReactElement {
+  const [network, setNetwork] = useState<Network>('local');
+  useEffect(() => watchNetwork(setNetwork), []);
+  return <NetworkContext value={network}>{children}</NetworkContext>;
+}
+
+export const useNetwork = (): Network => useContext(NetworkContext);

@@ -1,0 +1,32 @@
+import { Platform } from 'react-native';
+import { useStore } from 'zustand';
+import { useNetwork } from '@/contexts/NetworkContext';
+import { useSession } from '@/contexts/SessionContext';
+import { diagnose, type Diagnosis } from '@/services/device/diagnose';
+import { isUnderWay } from '@/services/session/Uploads';
+import { failureOf } from '@/utils/failure';
+import { type Support, supportFor } from '@/utils/version';
+
+export function useLinkProblem(): Diagnosis | null {
+  const { link, uploads } = useSession();
+  const error = useStore(link, (state) => state.error);
+  const isUp = useStore(link, (state) => state.isUp);
+  const isUploading = useStore(uploads.store, (state) => [...state.values()].some(isUnderWay));
+  const network = useNetwork();
+  // xLights may answer nothing else while it uploads.
+  const failure = failureOf(error);
+  if (isUploading && failure?.kind === 'unreachable' && failure.timedOut) return null;
+  return diagnose({ error, isUp, network, platform: Platform.OS });
+}
+
+export const useFetchedAt = (): number | null =>
+  useStore(useSession().link, (state) => state.fetchedAt);
+
+export const useDesktopVersion = (): string | null =>
+  useStore(useSession().link, (state) => state.version);
+
+/** Null until the desktop has said which version it is. */
+export function useSupport(): Support | null {
+  const version = useDesktopVersion();
+  return version === null ? null : supportFor(version);
+}

@@ -1,0 +1,17 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import type { Snapshot } from '@/services/session/snapshot';
+
+/** The show as read so far. A screen that is out of view stops following it, and costs nothing. */
+export function useSnapshot(): Snapshot {
+  const { store } = useSession().cache;
+  const [snapshot, setSnapshot] = useState(store.getState);
+  useFocusEffect(
+    useCallback(() => {
+      setSnapshot(store.getState());
+      return store.subscribe(setSnapshot);
+    }, [store]),
+  );
+  return snapshot;
+}

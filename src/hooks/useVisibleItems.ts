@@ -1,0 +1,36 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import type { Item } from '@/services/session/snapshot';
+import { JUST_READ_MS } from '@/services/session/visits';
+
+/** A phone's screenful, asked for before the list has measured itself. */
+const MIN_ROWS = 10;
+
+/** Reads items ahead of everything else, on each visit and whenever they are other ones. */
+export function useItems(items: Item[]): void {
+  const { loader } = useSession();
+  const wanted = JSON.stringify(items);
+  useFocusEffect(
+    useCallback(() => void loader.loadVisible(JSON.parse(wanted), JUST_READ_MS), [loader, wanted]),
+  );
+}
+
+type OnViewable = (info: { viewableItems: { index: number | null }[] }) => void;
+
+/** Reads what a list has in view. Give the result to the list as `onViewableItemsChanged`. */
+export function useVisibleItems<Row>(
+  rows: readonly Row[],
+  itemsOf: (row: Row) => Item[],
+): OnViewable {
+  const [first, setFirst] = useState(0);
+  const [count, setCount] = useState(MIN_ROWS);
+  const start = Math.max(0, Math.min(first, rows.length - count));
+  useItems(rows.slice(start, start + count).flatMap(itemsOf));
+  return useCallback(({ viewableItems }) => {
+    const indexes = viewableItems.flatMap(({ index }) => index ?? []);
+    if (indexes.length === 0) return;
+    setFirst(Math.min(...indexes));
+    setCount((most) => Math.max(most, indexes.length + 1));
+  }, []);
+}

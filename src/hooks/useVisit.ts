@@ -1,0 +1,26 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useSession } from '@/contexts/SessionContext';
+import type { Session } from '@/services/session/Session';
+
+export interface Refresh {
+  isRefreshing: boolean;
+  refresh: () => void;
+}
+
+/** Runs a screen's reads on each visit. A pull runs them too, and has the whole show read again. */
+export function useVisit(
+  read: (session: Session, name: string) => Promise<void>,
+  name = '',
+): Refresh {
+  const session = useSession();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  useFocusEffect(useCallback(() => void read(session, name), [read, session, name]));
+  const refresh = useCallback(() => {
+    setIsRefreshing(true);
+    void Promise.all([read(session, name), session.refresh()]).finally(() =>
+      setIsRefreshing(false),
+    );
+  }, [read, session, name]);
+  return { isRefreshing, refresh };
+}
