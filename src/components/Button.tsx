@@ -13,7 +13,7 @@ interface Props {
   kind?: keyof typeof FILLS;
   disabled?: boolean;
   isBusy?: boolean;
-  /** Puts the icon above the label, so that four fit in a row. */
+  /** Puts the icon above a label of two lines, so that four fit in a row. */
   isTile?: boolean;
   /** Read out in place of a label that leans on its surroundings. */
   spokenLabel?: string;
@@ -45,7 +45,7 @@ export function Button({
         <Icon name={icon} color={color} size={18} />
       )}
       <Text variant={isTile ? 'tag' : 'label'} color={color} className="shrink text-center">
-        {label}
+        {isTile ? label.replace(' ', '\n') : label}
       </Text>
     </Pressable>
   );

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -34,5 +34,14 @@ export const Field = ({
         {hint}
       </Text>
     ) : null}
+  </View>
+);
+
+/** Short fields side by side, where there is room. */
+export const FieldRow = ({ children }: PropsWithChildren): ReactElement => (
+  <View className="flex-row flex-wrap gap-2">
+    {Children.map(children, (field) => (
+      <View className="max-w-full grow basis-[9rem]">{field}</View>
+    ))}
   </View>
 );

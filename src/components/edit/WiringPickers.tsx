@@ -22,6 +22,7 @@ import type { Model, Show } from '@/types/show';
 import { unique } from '@/utils/collections';
 import { sameProtocol } from '@/utils/protocols';
 import { Card } from '../Card';
+import { FieldRow } from '../Field';
 import { type Choice, PickerField } from '../PickerField';
 import { TextField } from '../TextField';
 
@@ -140,33 +141,35 @@ export function WiringPickers({ show, model, draft, refusal, onChange }: Props):
         hint={whyNoPosition(draft, isHandSet)}
         onChange={(chainAfter) => onChange({ ...draft, chainAfter })}
       />
-      <PickerField
-        label="Protocol"
-        value={protocols.find((name) => sameProtocol(name, draft.protocol)) ?? draft.protocol}
-        placeholder={draft.protocol ?? undefined}
-        choices={protocols.map((name) => ({ value: name, label: name }))}
-        disabled={protocols.length === 0}
-        error={errorOf('protocol')}
-        hint={
-          isUnknown
-            ? "xLights doesn't know this controller's protocols, so the model keeps its own."
-            : undefined
-        }
-        onChange={(protocol) => onChange(pickProtocol(show, model, draft, protocol))}
-      />
-      <PickerField
-        label="Smart remote"
-        value={draft.smartRemote}
-        placeholder={draft.smartRemote ?? undefined}
-        choices={[
-          { value: null, label: 'None' },
-          ...remotes.map((letter) => ({ value: letter, label: letter })),
-        ]}
-        disabled={remotes.length === 0 && draft.smartRemote === null}
-        error={errorOf('smartRemote')}
-        hint={draft.port && remotes.length === 0 ? 'This port has no smart remotes.' : undefined}
-        onChange={(remote) => onChange(pickRemote(show, model, draft, remote))}
-      />
+      <FieldRow>
+        <PickerField
+          label="Protocol"
+          value={protocols.find((name) => sameProtocol(name, draft.protocol)) ?? draft.protocol}
+          placeholder={draft.protocol ?? undefined}
+          choices={protocols.map((name) => ({ value: name, label: name }))}
+          disabled={protocols.length === 0}
+          error={errorOf('protocol')}
+          hint={
+            isUnknown
+              ? "xLights doesn't know this controller's protocols, so the model keeps its own."
+              : undefined
+          }
+          onChange={(protocol) => onChange(pickProtocol(show, model, draft, protocol))}
+        />
+        <PickerField
+          label="Smart remote"
+          value={draft.smartRemote}
+          placeholder={draft.smartRemote ?? undefined}
+          choices={[
+            { value: null, label: 'None' },
+            ...remotes.map((letter) => ({ value: letter, label: letter })),
+          ]}
+          disabled={remotes.length === 0 && draft.smartRemote === null}
+          error={errorOf('smartRemote')}
+          hint={draft.port && remotes.length === 0 ? 'This port has no smart remotes.' : undefined}
+          onChange={(remote) => onChange(pickRemote(show, model, draft, remote))}
+        />
+      </FieldRow>
     </Card>
   );
 }

@@ -41,8 +41,9 @@ export const stringAndRemote = ({ string, stringCount, smartRemote }: Strand): s
     smartRemote && `remote ${smartRemote}`,
   );
 
+/** Some models repeat their vendor, as in WLED WLED. */
 export const hardwareName = ({ vendor, model }: Controller): string =>
-  [vendor, model].filter(Boolean).join(' ') || 'No vendor';
+  (model.startsWith(vendor) ? model : `${vendor} ${model}`.trim()) || 'No vendor';
 
 export const channelRange = ({ startChannel, endChannel }: Controller): string | null =>
   endChannel > 0 ? `${startChannel}–${endChannel}` : null;

@@ -1,6 +1,6 @@
 import type { Change, ModelEdit, Plan } from '@/types/edit';
 import type { Model, Show, Wiring } from '@/types/show';
-import { DEFAULT_PIXEL_PROTOCOL, sameProtocol } from '@/utils/protocols';
+import { sameProtocol } from '@/utils/protocols';
 import { chainKey, chainMembers, isChained, linksOf, linksWithout } from './chains';
 import { controllerOf, findController } from './channels';
 import { sameWiring } from './differences';
@@ -53,15 +53,7 @@ function lossOf(show: Show, model: Model, wanted: Wiring): string | null {
   ) {
     return `${wiring.controllerName} has no auto layout, so this app can't move ${name} back to it.`;
   }
-  const canSetAgain = home?.capabilities
-    ? supportsProtocol(home, wiring.protocol)
-    : sameProtocol(wiring.protocol, DEFAULT_PIXEL_PROTOCOL);
-  if (
-    wiring.port !== null &&
-    wiring.protocol !== null &&
-    !sameProtocol(wiring.protocol, wanted.protocol) &&
-    !canSetAgain
-  ) {
+  if (!sameProtocol(wiring.protocol, wanted.protocol) && !supportsProtocol(home, wiring.protocol)) {
     return `This replaces the protocol ${wiring.protocol} of ${name}, which this app can't set again.`;
   }
   return null;

@@ -1,16 +1,15 @@
 import type { Address } from '@/types/connection';
 import type { Controller, Model, Wiring, WiringField } from '@/types/show';
-import { remoteNumber, sameProtocol } from '@/utils/protocols';
+import { remoteNumber } from '@/utils/protocols';
 import type { DesktopEditor } from './DesktopClient';
 import { commandPath } from './http';
 import { parseAutoLayoutNames } from './parseControllers';
-import { protocolIndex } from './protocolIndex';
+import { correction, MAX_DRIFT, protocolIndex } from './protocolIndex';
 import { CONTROLLERS_PATH, createReader, type Send, VERSION_PATH } from './reader';
 
 const HAND_SET_INDEX = 0;
 const UNASSIGNED_INDEX = 1;
 const FIRST_CONTROLLER_INDEX = 2;
-const MAX_PROTOCOL_TRIES = 6;
 
 interface EditorParts {
   address: Address;
@@ -49,19 +48,15 @@ export function createEditor({ address, read, write, pause }: EditorParts): Desk
     wanted: string | null,
     host: Controller | undefined,
   ): Promise<Model> {
-    const expected = protocolIndex(host, wanted);
     const tried = new Set<number>();
     let current = model;
     for (
-      let index = expected;
-      index >= 0 && !tried.has(index) && tried.size < MAX_PROTOCOL_TRIES;
+      let index = protocolIndex(host, wanted);
+      index >= 0 && !tried.has(index) && tried.size <= MAX_DRIFT;
     ) {
       tried.add(index);
-      const previous = current.wiring.protocol;
       current = await set(model.name, 'ModelControllerConnectionProtocol', index);
-      const { protocol } = current.wiring;
-      if (sameProtocol(protocol, wanted) || sameProtocol(protocol, previous)) break;
-      index += protocolIndex(host, protocol) > expected ? -1 : 1;
+      index += correction(host, wanted, current.wiring.protocol);
     }
     return current;
   }
