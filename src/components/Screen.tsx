@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +31,8 @@ export function Screen({
 }: PropsWithChildren<Props>): ReactElement {
   const { top, left, right, bottom } = useSafeAreaInsets();
   const isAboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  // A browser keeps other tabs in the page, where the keyboard would still reach them.
+  const hiding = useIsFocused() ? '' : 'web:invisible';
   const padding = {
     paddingTop: top,
     paddingLeft: left,
@@ -38,7 +41,7 @@ export function Screen({
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View role="main" className="flex-1 items-center bg-page" style={padding}>
+      <View role="main" className={`flex-1 items-center bg-page ${hiding}`} style={padding}>
         <View className="w-full max-w-page flex-1">
           <BarText>
             {title !== undefined && (

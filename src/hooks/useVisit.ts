@@ -24,3 +24,8 @@ export function useVisit(
   }, [read, session, name]);
   return { isRefreshing, refresh };
 }
+
+export function useWatched(kind: 'model' | 'group', name: string): void {
+  const session = useSession();
+  useFocusEffect(useCallback(() => session.watch([kind, name]), [session, kind, name]));
+}

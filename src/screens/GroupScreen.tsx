@@ -7,7 +7,7 @@ import { Waiting } from '@/components/status/Waiting';
 import { Text } from '@/components/Text';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { useVisibleItems } from '@/hooks/useVisibleItems';
-import { useVisit } from '@/hooks/useVisit';
+import { useVisit, useWatched } from '@/hooks/useVisit';
 import type { ScreenProps } from '@/navigation/routes';
 import { memberRow } from '@/services/session/rows';
 import { failureFor, type Item } from '@/services/session/snapshot';
@@ -19,6 +19,7 @@ export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactE
   const { name } = route.params;
   const snapshot = useSnapshot();
   const refresh = useVisit(visitGroup, name);
+  useWatched('group', name);
   const group = snapshot.show.groups.get(name);
   const members = group?.members ?? [];
   const onViewable = useVisibleItems(members, (label): Item[] => {

@@ -12,7 +12,7 @@ import { VersionNotice } from '@/components/status/VersionNotice';
 import { Waiting } from '@/components/status/Waiting';
 import { useDesktopVersion, useSupport } from '@/hooks/useLink';
 import { useSnapshot } from '@/hooks/useSnapshot';
-import { useVisit } from '@/hooks/useVisit';
+import { useVisit, useWatched } from '@/hooks/useVisit';
 import type { ScreenProps } from '@/navigation/routes';
 import { problemsOf } from '@/services/session/problems';
 import { failureFor, type Snapshot } from '@/services/session/snapshot';
@@ -56,6 +56,7 @@ export function ModelScreen({ navigation, route }: ScreenProps<'Model'>): ReactE
   const { name } = route.params;
   const snapshot = useSnapshot();
   const refresh = useVisit(visitModel, name);
+  useWatched('model', name);
   const version = useDesktopVersion();
   const canEdit = useSupport() === 'full';
   const model = snapshot.show.models.get(name);

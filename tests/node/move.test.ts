@@ -133,6 +133,11 @@ describe('a move', () => {
     );
   });
 
+  it("grows a controller past where the next one's hand-set models were", async () => {
+    const { move } = await openDesktop();
+    expect((await move('Window Screen', { controller: 'Front Yard', port: 11 })).kind).toBe('done');
+  });
+
   it('moves models with odd names', async () => {
     const { move, truth } = await openDesktop('awkward');
     await move('A+B 100%', { port: 2, chainAfter: 'Größe' });

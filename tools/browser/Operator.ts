@@ -19,10 +19,7 @@ export class Operator {
   }
 
   part(testId: string): Locator {
-    return this.page
-      .getByTestId(testId)
-      .and(this.page.locator(':not([aria-hidden="true"] *)'))
-      .filter({ visible: true });
+    return this.page.getByTestId(testId).filter({ visible: true });
   }
 
   field(label: string): Locator {

@@ -35,7 +35,9 @@ export async function soak(client: DesktopClient, options: Options): Promise<str
   const count = (what: string): unknown => tally.set(what, (tally.get(what) ?? 0) + 1);
   const check = (move: Move, outcome: EditOutcome, faults: string[]): void => {
     const { title, lines } = describeOutcome(outcome);
-    console.error([title, ...lines].join(' '));
+    console.error(
+      [title, ...lines, outcome.kind === 'done' ? '' : JSON.stringify(move.draft)].join(' ').trim(),
+    );
     if (faults.length > 0) throw new Error([JSON.stringify(move.draft), ...faults].join('\n'));
   };
 

@@ -8,7 +8,7 @@ import { supportFor } from '@/utils/version';
 import { Edits } from './Edits';
 import { type CacheListener, ShowCache } from './ShowCache';
 import { ShowLoader } from './ShowLoader';
-import { isItem, type PartKind } from './snapshot';
+import { isItem, type Item, type PartKind } from './snapshot';
 import { Uploads } from './Uploads';
 
 const HEARTBEAT_MS = 4000;
@@ -51,6 +51,7 @@ export class Session {
   private readonly errors = new Map<PartKind, unknown>();
   private readonly reconciling = new Set<string>();
   private behindSince = 0;
+  private watched: Item | null = null;
   private isInFront = true;
   private folder: string | null | undefined;
   private heartbeat: ReturnType<typeof setInterval> | null = null;
@@ -118,6 +119,14 @@ export class Session {
     await Promise.allSettled([...reads, this.cache.read('status')]);
   }
 
+  /** Has each heartbeat read an open item again, until the returned function is called. */
+  watch(item: Item): () => void {
+    this.watched = item;
+    return () => {
+      if (this.watched === item) this.watched = null;
+    };
+  }
+
   setInFront(isInFront: boolean): void {
     this.isInFront = isInFront;
     if (isInFront) this.reconnect();
@@ -146,7 +155,7 @@ export class Session {
     const kind = failureOf(this.link.getState().error)?.kind;
     void (kind === 'unreachable' || kind === 'http' || kind === 'notXLights'
       ? this.refresh()
-      : this.visit([]));
+      : this.visit(this.watched ? [this.cache.read(...this.watched)] : []));
   }
 
   private noteAnswer(kind: PartKind): void {

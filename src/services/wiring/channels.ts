@@ -94,6 +94,9 @@ export function absoluteStart(
 /** The controller that a model is assigned to or, if hand-set, the one its channels fall on. */
 export function controllerOf(show: Show, { name, wiring }: Model): string | null {
   if (wiring.handSetChannel === null) return wiring.controllerName;
+  // A port map's word comes first: its channels may be older than the controllers' ranges.
+  const [listing] = listingsOf(show, name);
+  if (listing) return listing.controllerName;
   const typed = parseStartChannel(wiring.handSetChannel);
   const start = absoluteStart(show, name);
   const host = start === null ? undefined : controllerAt(show, start);
