@@ -9,6 +9,8 @@ export interface Reply {
   status: number;
   body: string;
   isJson?: boolean;
+  /** From the web server itself, which adds no CORS header: a browser sees a network error. */
+  isBare?: boolean;
 }
 
 /** A reply, no answer at all, or a cut connection. */
@@ -58,7 +60,7 @@ export function runCommand(desktop: Desktop, call: Call, given: Circumstances = 
       desktop.saves++;
       return text('Layout and controller tab saved.');
     default:
-      return text('Could not process xLights Automation', 404);
+      return { ...text('Could not process xLights Automation', 404), isBare: true };
   }
 }
 

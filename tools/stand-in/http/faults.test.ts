@@ -23,8 +23,14 @@ describe('transport', () => {
     const { headers } = await fetch(`http://${standIn.host}:${standIn.port}/getControllers`);
     standIn.read('/getVersion');
     expect(headers.get('access-control-allow-origin')).toBe('*');
-    expect(headers.get('cache-control')).toContain('no-cache');
+    expect(headers.get('cache-control')).toContain('max-age=0');
     expect(standIn.requests).toEqual(['/getControllers']);
+  });
+
+  test('sends no CORS header for an unknown command', async () => {
+    const { host, port } = await start();
+    const { status, headers } = await fetch(`http://${host}:${port}/nothing`);
+    expect([status, headers.get('access-control-allow-origin')]).toEqual([404, null]);
   });
 
   test('wraps replies for a client that asks for JSON', async () => {

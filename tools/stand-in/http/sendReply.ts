@@ -12,14 +12,18 @@ const WRAPPERS = new Map([
 ]);
 
 export function sendReply(response: ServerResponse, command: string, plain: Reply): void {
+  if (plain.isBare) {
+    response.writeHead(plain.status, { 'Content-Type': 'text/html; utf-8' }).end(plain.body);
+    return;
+  }
   const wantsJson = response.req.headers.accept === 'application/json';
   const { status, body, isJson } = wantsJson ? wrapped(command, plain) : plain;
   response.writeHead(status, {
     'Access-Control-Allow-Origin': '*',
-    'Cache-Control': 'no-cache, no-store, must-revalidate',
+    'Cache-Control': 'private, s-maxage=0, max-age=0, must-revalidate',
     Connection: 'close',
     'Content-Length': Buffer.byteLength(body),
-    'Content-Type': isJson ? 'application/json' : 'text/plain',
+    'Content-Type': isJson ? 'application/json; utf-8' : 'text/plain; utf-8',
   });
   response.end(body);
 }

@@ -1,4 +1,5 @@
 import { toInteger, toLink, UNASSIGNED, type Model, type Show } from '../show/types';
+import { resolveStarts } from './addresses';
 import { linkToEndOfPort } from './chains';
 import { controllerOf } from './controllers';
 import { layOut, unassign } from './layout';
@@ -6,11 +7,27 @@ import { defaultProtocol, offeredProtocols, portKindOf, protocolKeptOn } from '.
 
 type Edit = (model: Model, data: string, show: Show) => void;
 
+const DRAWN_AS_LINES = new Set(['Single Line', 'Poly Line', 'MultiPoint', 'Channel Block']);
+
 /** Applies one property write. A key that isn't simulated changes nothing. */
 export function applyEdit(show: Show, model: Model, key: string, data: string): void {
   const before = wiringOf(model);
+  const { startChannel } = model;
   EDITS.get(key)?.(model, data, show);
   if (wiringOf(model) !== before) layOut(show);
+  else if (model.startChannel !== startChannel) followStartChannel(show, model);
+}
+
+/**
+ * A new start channel alone leads to a new layout only if xLights notices a model move. It
+ * overlooks the edited model unless that is drawn as a line, so the channel can stay as written.
+ */
+function followStartChannel(show: Show, edited: Model): void {
+  const noticesEdited = DRAWN_AS_LINES.has(edited.attributes.DisplayAs ?? '');
+  const watched = [...show.models.values()].filter((model) => model !== edited || noticesEdited);
+  const starts = watched.map(({ start }) => start);
+  resolveStarts(show);
+  if (watched.some(({ start }, index) => start !== starts[index])) layOut(show);
 }
 
 /** Showing a model's properties replaces a protocol that its controller doesn't offer. */
@@ -23,8 +40,8 @@ export function showProperties(show: Show, model: Model): boolean {
 }
 
 export function wiringOf(model: Model): string {
-  const { controller, startChannel, link, port, protocol, dmxChannel, remote } = model;
-  return JSON.stringify([controller, startChannel, link, port, protocol, dmxChannel, remote]);
+  const { controller, link, port, protocol, dmxChannel, remote } = model;
+  return JSON.stringify([controller, link, port, protocol, dmxChannel, remote]);
 }
 
 const controllerChoices = (show: Show): string[] => [
@@ -91,8 +108,10 @@ const EDITS = new Map<string, Edit>(
     UseSmartRemote: (model, data) => setRemote(model, isYes(data) ? 1 : 0),
     MaxCascadeRemotes: (model, data) => (model.remote.spread = Math.max(1, toInteger(data))),
     CascadeOnPort: (model, data) => (model.remote.spreadsFirst = isYes(data)),
-    ModelControllerConnectionDMXChannel: (model, data) => {
+    ModelControllerConnectionDMXChannel: (model, data, show) => {
       if (toInteger(data) > 0) model.dmxChannel = toInteger(data);
+      // A channel below 1 is refused, and still sets off a new layout.
+      else layOut(show);
     },
     ModelPixelTransparency: (model, data) => {
       model.attributes.Transparency = String(toInteger(data));

@@ -54,8 +54,11 @@ function plugsOf(show: Show, controller: Controller, model: Model): Plug[] {
       channels,
       ...socketOfString(model, index),
     }))
-    .filter((plug) => controllerHolding(show, plug.start)?.ip === controller.ip);
+    .filter((plug) => sharesAddress(controller, controllerHolding(show, plug.start)));
 }
+
+const sharesAddress = (one: Controller, other?: Controller): boolean =>
+  one === other || (one.ip !== '' && one.ip === other?.ip);
 
 function socketOfString({ port, remote }: Model, index: number): { port: number; remote: number } {
   if (remote.number === 0) return { port: port + index, remote: 0 };

@@ -79,6 +79,8 @@ export const OFFERED_WITHOUT_CAPABILITIES = [
     .flat()
     .filter((name) => !name.startsWith('*')),
   ...SERIAL_FAMILIES.flat(),
+  VIRTUAL_MATRIX,
+  ...PANELS,
   PWM,
 ];
 

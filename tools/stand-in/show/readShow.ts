@@ -120,8 +120,8 @@ function toModel(name: string, recorded: RecordedModel, sightings?: Sightings): 
     link: toLink(attributes.ModelChain),
     port: toInteger(connection.Port),
     protocol: connection.Protocol ?? '',
-    // A wired model that was never serial holds DMX channel 1, unseen; an unwired one holds 0.
-    dmxChannel: toInteger(connection.channel ?? (connection.Port && '1')),
+    // A model that is not serial still holds a DMX channel, which no read shows.
+    dmxChannel: toInteger(connection.channel ?? '1'),
     remote: {
       number: toInteger(connection.SmartRemote),
       spread: toInteger(connection.SRMaxCascade) || 1,
