@@ -29,7 +29,7 @@ export default function App(): ReactElement | null {
   );
   if (!hasFonts && !fontError) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1 }}>
+    <GestureHandlerRootView role="main" style={{ flex: 1 }}>
       <SafeAreaProvider>
         <Recoverable>
           <QueryClientProvider client={queries}>

@@ -6,6 +6,13 @@ import { Text } from './Text';
 
 const FILLS = { primary: 'bg-action', danger: 'bg-danger', plain: 'bg-card' };
 
+/** Four tiles fit in a row, with the icon above two lines. Three slim ones fit the smallest phone. */
+const SHAPES = {
+  regular: 'grow flex-row gap-1.5 px-2.5 py-2',
+  slim: 'grow px-1.5 py-2',
+  tile: 'flex-1 py-1',
+};
+
 interface Props {
   label: string;
   icon: IconName;
@@ -13,8 +20,7 @@ interface Props {
   kind?: keyof typeof FILLS;
   disabled?: boolean;
   isBusy?: boolean;
-  /** Puts the icon above a label of two lines, so that four fit in a row. */
-  isTile?: boolean;
+  shape?: keyof typeof SHAPES;
   /** Read out in place of a label that leans on its surroundings. */
   spokenLabel?: string;
 }
@@ -26,7 +32,7 @@ export function Button({
   kind = 'plain',
   disabled = false,
   isBusy = false,
-  isTile = false,
+  shape = 'regular',
   spokenLabel = label,
 }: Props): ReactElement {
   const palette = usePalette();
@@ -37,15 +43,19 @@ export function Button({
       aria-label={spokenLabel}
       disabled={disabled || isBusy}
       onPress={() => onPress()}
-      className={`min-h-12 max-w-full items-center justify-center rounded-card border-2 border-outline shadow-sm active:opacity-70 ${isTile ? 'flex-1 py-1' : 'grow flex-row gap-1.5 px-2.5 py-2'} ${FILLS[kind]} ${disabled || isBusy ? 'opacity-50' : 'opacity-100'}`}
+      className={`min-h-12 max-w-full items-center justify-center rounded-card border-2 border-outline shadow-sm active:opacity-70 ${SHAPES[shape]} ${FILLS[kind]} ${disabled || isBusy ? 'opacity-50' : 'opacity-100'}`}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden size={18} color={palette[color]} />
       ) : (
-        <Icon name={icon} color={color} size={18} />
+        shape !== 'slim' && <Icon name={icon} color={color} size={18} />
       )}
-      <Text variant={isTile ? 'tag' : 'label'} color={color} className="shrink text-center">
-        {isTile ? label.replace(' ', '\n') : label}
+      <Text
+        variant={shape === 'regular' ? 'label' : 'tag'}
+        color={color}
+        className="shrink text-center"
+      >
+        {shape === 'tile' ? label.replace(' ', '\n') : label}
       </Text>
     </Pressable>
   );

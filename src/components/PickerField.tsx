@@ -29,6 +29,7 @@ const WEB_SELECT = {
   borderWidth: 0,
   borderRadius: 6,
   fontSize: '1rem',
+  textOverflow: 'ellipsis',
 } as object;
 
 export function PickerField({

@@ -8,6 +8,8 @@ import { IconButton } from './IconButton';
 import { LinkBanner } from './status/LinkBanner';
 import { BarText, Text } from './Text';
 
+const LONG_TITLE = 32;
+
 interface Props {
   /** A heading, or a control that stands in for one. */
   title?: string | ReactElement;
@@ -41,7 +43,7 @@ export function Screen({
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      <View role="main" className={`flex-1 items-center bg-page ${hiding}`} style={padding}>
+      <View className={`flex-1 items-center bg-page ${hiding}`} style={padding}>
         <View className="w-full max-w-page flex-1">
           <BarText>
             {title !== undefined && (
@@ -50,7 +52,11 @@ export function Screen({
               >
                 {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
                 {typeof title === 'string' ? (
-                  <Text role="heading" variant="title" className="flex-1">
+                  <Text
+                    role="heading"
+                    variant={title.length > LONG_TITLE ? 'label' : 'title'}
+                    className="flex-1"
+                  >
                     {title}
                   </Text>
                 ) : (
@@ -67,7 +73,7 @@ export function Screen({
               </View>
             )}
             {showsLink && <LinkBanner />}
-            {toolbar ? <View className="gap-2 px-3 pb-2">{toolbar}</View> : null}
+            {toolbar ? <View className="gap-2 px-3 pb-2 pt-1">{toolbar}</View> : null}
           </BarText>
           <View className="flex-1">{children}</View>
           {footer ? (

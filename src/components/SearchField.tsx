@@ -26,7 +26,7 @@ export function SearchField({ label, placeholder, value, onChange }: Props): Rea
         autoCorrect={false}
         enterKeyHint="search"
         maxFontSizeMultiplier={1.3}
-        className="min-h-12 w-0 flex-1 font-body text-base text-ink web:text-[min(1rem,21px)]"
+        className="min-h-12 w-0 flex-1 font-body text-base text-ink web:text-ellipsis web:text-[min(1rem,21px)]"
       />
       {value !== '' && (
         <IconButton label="Clear the search" icon="close-circle" onPress={() => onChange('')} />

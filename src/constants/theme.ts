@@ -37,11 +37,11 @@ export const DARK: Palette = {
   accent: '#93c5fd',
   accentSoft: '#172554',
   good: '#6ee7b7',
-  goodSoft: '#022c22',
+  goodSoft: '#0b2f2a',
   warn: '#fcd34d',
-  warnSoft: '#451a03',
+  warnSoft: '#382a14',
   bad: '#fca5a5',
-  badSoft: '#450a0a',
+  badSoft: '#3b1c24',
 };
 
 /** The bulbs of the wordmark and the icon. Each reads on both pages at display size. */

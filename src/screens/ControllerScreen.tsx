@@ -8,6 +8,8 @@ import { Screen } from '@/components/Screen';
 import { List } from '@/components/Scroller';
 import { SectionHeader } from '@/components/Section';
 import { Waiting } from '@/components/status/Waiting';
+import { BarText } from '@/components/Text';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useSupport } from '@/hooks/useLink';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { useVisit } from '@/hooks/useVisit';
@@ -51,6 +53,7 @@ export function ControllerScreen({ navigation, route }: ScreenProps<'Controller'
   const snapshot = useSnapshot();
   const refresh = useVisit(visitController, name);
   const canEdit = useSupport() === 'full';
+  const isCramped = useIsCramped();
   const [folded, setFolded] = useState<PortKind[]>([]);
   const { show, failures, hasControllers } = snapshot;
   const controller = findController(show, name);
@@ -76,17 +79,15 @@ export function ControllerScreen({ navigation, route }: ScreenProps<'Controller'
   const hasWiring = show.portMaps.has(name);
   const toggle = (kind: PortKind): void =>
     setFolded(folded.includes(kind) ? folded.filter((each) => each !== kind) : [...folded, kind]);
+  const actions = (
+    <ControllerActions
+      controller={controller}
+      obstacle={whyNoUpload(show.controllers, controller)}
+      hasWiring={hasWiring}
+    />
+  );
   return (
-    <Screen
-      {...frame}
-      footer={
-        <ControllerActions
-          controller={controller}
-          obstacle={whyNoUpload(show.controllers, controller)}
-          hasWiring={hasWiring}
-        />
-      }
-    >
+    <Screen {...frame} footer={!isCramped && actions}>
       <List
         refresh={refresh}
         data={rows}
@@ -111,7 +112,9 @@ export function ControllerScreen({ navigation, route }: ScreenProps<'Controller'
           )
         }
         ListHeaderComponent={
-          <ControllerSummary show={show} controller={controller} problems={problems} />
+          <ControllerSummary show={show} controller={controller} problems={problems}>
+            {isCramped && <BarText>{actions}</BarText>}
+          </ControllerSummary>
         }
         ListEmptyComponent={
           hasWiring ? (

@@ -120,6 +120,7 @@ for (const [view, { textSize, ...options }] of Object.entries(VIEWS)) {
       await app.tab('Settings');
       await inspect('settings', app.text('Request timeout'));
       await app.tap('Edit or delete Show PC');
+      await app.button('Delete').click({ trial: true });
       await inspect('menu', app.button('Delete'));
       await app.tap('Cancel');
       await standIn.stop();

@@ -1,15 +1,15 @@
-import { once } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 import { createServer } from 'node:http';
 import { scanHosts, testAddress } from '@/services/xlights/scan';
 import { oneTo } from '@/utils/collections';
 import { loadRecording, startStandIn } from '../../tools/stand-in';
 import { openDesktop } from './support/desktop';
 
-async function withServer(handler, use) {
+async function withServer(handler, check) {
   const server = createServer(handler).listen(0, '127.0.0.1');
   await once(server, 'listening');
   try {
-    await use({ host: '127.0.0.1', port: server.address().port });
+    await check({ host: '127.0.0.1', port: server.address().port });
   } finally {
     server.closeAllConnections();
     server.close();
@@ -35,6 +35,18 @@ it.each([
   await expect(client.getControllers()).rejects.toThrow(
     `Can't reach the desktop at 127.0.0.1:${standIn.port}. Check it's running, the HTTP interface is on, and you're on the same network.`,
   );
+});
+
+it('asks again for a read whose connection broke, but never for a command', async () => {
+  const { client, standIn } = await openDesktop();
+  standIn.faults.intercept = () => (standIn.requests.length % 2 ? 'drop' : undefined);
+  expect((await client.getModel('Wreath')).name).toBe('Wreath');
+  await expect(client.saveLayout(() => {})).rejects.toThrow("Can't reach");
+  expect(standIn.requests).toEqual([
+    '/getModel?model=Wreath',
+    '/getModel?model=Wreath',
+    '/saveLayout',
+  ]);
 });
 
 it('gives the status code and the body of a refusal', async () => {
@@ -74,6 +86,8 @@ it.each([
 );
 
 describe('a scan', () => {
+  // Every probe in flight listens to the scan's one signal.
+  setMaxListeners(100);
   const hosts = oneTo(40).map((last) => `127.0.77.${last}`);
 
   it('lists each xLights on either port, with its version and show', async () => {

@@ -110,7 +110,7 @@ describe.each(KINDS)('a random move: %s', (kind) => {
     }
   });
 
-  it('survives losing or refusing any one request', async () => {
+  it('survives a link that fails from any request on', async () => {
     const trial = await arrange(kind);
     for (
       let lost = 1 + (KINDS.indexOf(kind) % STRIDE);
@@ -120,7 +120,7 @@ describe.each(KINDS)('a random move: %s', (kind) => {
       trial.reopen();
       let count = 0;
       const fault = lost % 2 ? 'drop' : { status: 500, body: 'Oops' };
-      trial.standIn.faults.intercept = () => (++count === lost ? fault : undefined);
+      trial.standIn.faults.intercept = () => (++count >= lost ? fault : undefined);
       const outcome = await applyPlan(trial.client, trial.before, trial.move.plan);
       trial.standIn.faults = {};
       await expectWantedOrOld(trial, outcome);

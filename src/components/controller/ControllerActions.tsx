@@ -29,7 +29,7 @@ export function ControllerActions({ controller, obstacle, hasWiring }: Props): R
       <View className="flex-row gap-1.5">
         {obstacle === null && (
           <Button
-            isTile
+            shape="tile"
             label="Upload outputs"
             icon="cloud-upload"
             kind="primary"
@@ -39,17 +39,17 @@ export function ControllerActions({ controller, obstacle, hasWiring }: Props): R
           />
         )}
         {openWebUi && (
-          <Button isTile label="Open web UI" icon="globe-outline" onPress={openWebUi} />
+          <Button shape="tile" label="Open web UI" icon="globe-outline" onPress={openWebUi} />
         )}
         <Button
-          isTile
+          shape="tile"
           label="Export wiring"
           icon="share-outline"
           disabled={!hasWiring}
           onPress={share}
         />
         <Button
-          isTile
+          shape="tile"
           label="Print wiring"
           icon="print-outline"
           disabled={!hasWiring}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useDesktopVersion } from '@/hooks/useLink';
 import { universesOf } from '@/services/wiring/channels';
@@ -41,10 +41,16 @@ interface Props {
 }
 
 /** Everything above a controller's ports. */
-export function ControllerSummary({ show, controller, problems }: Props): ReactElement {
+export function ControllerSummary({
+  show,
+  controller,
+  problems,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   const troubledPorts = unique(problems.flatMap(({ port }) => (port ? portName(port) : [])));
   return (
     <View className="gap-2 pb-2">
+      {children}
       <VersionNotice version={useDesktopVersion()} />
       <UploadNotice controller={controller.name} />
       <Section title={hardwareName(controller)} icon="hardware-chip-outline">

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEditsState, useFollowUps } from '@/hooks/useEdits';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useRoutes } from '@/navigation/routes';
 import { dotted } from '@/utils/text';
 import { Button } from '../Button';
@@ -25,6 +26,7 @@ const Bar = ({ text, children }: PropsWithChildren<{ text: string }>): ReactElem
 /** Stays in view for as long as a change is unfinished, unsaved or not uploaded. */
 export function FollowUpBar(): ReactElement | null {
   const navigation = useRoutes();
+  const shape = useIsCramped() ? 'slim' : 'regular';
   const isUnfinished = useEditsState(({ unfinished }) => unfinished !== null);
   const isUnsaved = useEditsState((state) => state.isUnsaved);
   const canUndo = useEditsState(({ undoable }) => undoable !== null);
@@ -34,8 +36,8 @@ export function FollowUpBar(): ReactElement | null {
   if (isUnfinished) {
     return (
       <Bar text="A change is unfinished">
-        <Button label="Dismiss" icon="close" onPress={abandon} />
-        <Button label="Finish it" icon="play" kind="primary" onPress={finish} />
+        <Button shape={shape} label="Dismiss" icon="close" onPress={abandon} />
+        <Button shape={shape} label="Finish it" icon="play" kind="primary" onPress={finish} />
       </Bar>
     );
   }
@@ -44,10 +46,13 @@ export function FollowUpBar(): ReactElement | null {
     waiting === 1 ? '1 controller needs an upload' : `${waiting} controllers need an upload`;
   return (
     <Bar text={dotted(isUnsaved && 'Layout not saved', waiting > 0 && uploads)}>
-      {canUndo && <Button label="Undo" icon="arrow-undo" onPress={undo} />}
-      {isUnsaved && <Button label="Save layout" icon="save" kind="primary" onPress={saveLayout} />}
+      {canUndo && <Button shape={shape} label="Undo" icon="arrow-undo" onPress={undo} />}
+      {isUnsaved && (
+        <Button shape={shape} label="Save layout" icon="save" kind="primary" onPress={saveLayout} />
+      )}
       {waiting > 0 && (
         <Button
+          shape={shape}
           label="Uploads"
           icon="cloud-upload"
           kind={isUnsaved ? 'plain' : 'primary'}

@@ -113,8 +113,7 @@ export class Edits {
   private async attempt(planner: Planner): Promise<EditOutcome> {
     const { client, cache, loader, isUploading } = this.around;
     if (isUploading()) throw new Error('An upload is running. Save again when it has finished.');
-    const since = Date.now() - MAX_PICTURE_AGE_MS;
-    if (!cache.current.isComplete || !loader.hasLoadedSince(since)) await loader.loadAll(since);
+    await loader.loadAll(Date.now() - MAX_PICTURE_AGE_MS);
     const { show } = cache.current;
     const plan = planner(show);
     if (!plan) return { kind: 'outdated', after: show };

@@ -145,7 +145,7 @@ export class Session {
       const { version } = this.link.getState();
       this.backgroundStart = undefined;
       if (this.heartbeat && (version === null || supportFor(version) !== 'none')) {
-        this.loader.loadAll(this.behindSince).catch(ignore);
+        this.loader.loadBehind(this.behindSince);
       }
     }, BACKGROUND_DELAY_MS);
   }

@@ -79,6 +79,11 @@ export class ShowCache {
     }
   }
 
+  /** When a part was last read, or 0. */
+  readAt(kind: PartKind, name: string): number {
+    return this.queries.getQueryState([kind, name])?.dataUpdatedAt ?? 0;
+  }
+
   /** Takes over what an edit read back. `known` is the show that the edit started from. */
   adopt(show: Show, known: Show): void {
     const { controllers, modelNames, groupNames } = show;

@@ -3,7 +3,7 @@ import { MAX_REQUESTS_IN_FLIGHT } from '@/constants/limits';
 import { modelsOn } from '@/services/wiring/chains';
 import { listingsOf, listingsOn } from '@/services/wiring/listings';
 import type { Priority } from '@/services/xlights/DesktopClient';
-import type { Show } from '@/types/show';
+import type { Controller, Show } from '@/types/show';
 import { unique } from '@/utils/collections';
 import { failureOf } from '@/utils/failure';
 import type { ShowCache } from './ShowCache';
@@ -16,6 +16,9 @@ const VISIBLE_READERS = 16;
 
 const itemsOf = (kind: Item[0], names: readonly string[]): Item[] =>
   names.map((name) => [kind, name]);
+
+const portMapItems = (controllers: readonly Controller[]): Item[] =>
+  controllers.map(({ name }) => ['portMap', name]);
 
 export const namesOnController = (show: Show, controller: string): string[] =>
   unique([
@@ -30,9 +33,7 @@ const unlistedNames = (show: Show): string[] =>
 export class ShowLoader {
   private readonly cache: ShowCache;
   private readonly visible = new PQueue({ concurrency: VISIBLE_READERS });
-  private pass: { since: number; done: Promise<void> } | null = null;
-  private generation = 0;
-  private loadedSince = -Infinity;
+  private pass: { since: number } | null = null;
 
   constructor(cache: ShowCache) {
     this.cache = cache;
@@ -49,22 +50,51 @@ export class ShowLoader {
     this.cache.publish();
   }
 
-  /** Ends once everything has been read at `since` or later. Rejects if the link fails. */
-  loadAll(since: number): Promise<void> {
-    if (this.pass && this.pass.since >= since) return this.pass.done;
-    const generation = ++this.generation;
-    const done: Promise<void> = this.readAll(since, () => generation === this.generation)
-      .then(() => (this.pass && this.pass.done !== done ? this.pass.done : undefined))
-      .finally(() => {
-        if (this.pass?.done === done) this.pass = null;
-        this.cache.publish();
-      });
-    this.pass = { since, done };
-    return done;
+  /** Has everything read at `since` or later, unless a pass with a later time takes over. */
+  loadBehind(since: number): void {
+    if (this.pass && this.pass.since >= since) return;
+    const pass = { since };
+    this.pass = pass;
+    void this.loadAll(since, () => this.pass === pass)
+      // A failure reaches the screen through the cache.
+      .catch(() => undefined)
+      .finally(() => this.pass === pass && (this.pass = null));
   }
 
-  hasLoadedSince(time: number): boolean {
-    return this.loadedSince >= time;
+  /** Ends once everything has been read at `since` or later. Rejects if the link fails. */
+  async loadAll(since: number, isWanted = (): boolean => true): Promise<void> {
+    const { cache } = this;
+    const age = (): number => Date.now() - since;
+    // Oldest first, so that a link that keeps failing still gets through the whole show.
+    const readInTurn = async (items: Item[]): Promise<void> => {
+      const waiting = items
+        .map((item) => ({ item, readAt: cache.readAt(...item) }))
+        .filter(({ readAt }) => readAt === 0 || readAt < since)
+        .sort((a, b) => a.readAt - b.readAt)
+        .reverse();
+      const reader = async (): Promise<void> => {
+        for (let next = waiting.pop(); next && isWanted(); next = waiting.pop()) {
+          await this.readItem(next.item, 'background', age());
+        }
+      };
+      await Promise.all(Array.from({ length: BACKGROUND_READERS }, reader)).finally(() =>
+        waiting.splice(0),
+      );
+    };
+
+    try {
+      const [{ controllers }, modelNames, groupNames] = await Promise.all([
+        cache.read('controllers', '', 'background', age()),
+        cache.read('modelNames', '', 'background', age()),
+        cache.read('groupNames', '', 'background', age()),
+      ]);
+      await readInTurn(portMapItems(controllers));
+      // Models that no port map lists come first: any that xLights left out are among them.
+      const models = unique([...unlistedNames(cache.current.show), ...modelNames]);
+      await readInTurn([...itemsOf('model', models), ...itemsOf('group', groupNames)]);
+    } finally {
+      cache.publish();
+    }
   }
 
   /** Reads a controller's port map and models together, so that they tell one story. */
@@ -80,13 +110,7 @@ export class ShowLoader {
     const { cache } = this;
     const readKnown = (items: Item[]): Promise<unknown> =>
       Promise.all(items.map((item) => this.readItem(item, 'visible', Infinity)));
-    await readKnown([
-      ['modelNames', ''],
-      ...itemsOf(
-        'portMap',
-        cache.current.show.controllers.map(({ name }) => name),
-      ),
-    ]);
+    await readKnown([['modelNames', ''], ...portMapItems(cache.current.show.controllers)]);
     const { show } = cache.current;
     await readKnown(
       itemsOf('model', [
@@ -97,9 +121,7 @@ export class ShowLoader {
   }
 
   stop(): void {
-    this.generation++;
     this.pass = null;
-    this.loadedSince = -Infinity;
     this.visible.clear();
   }
 
@@ -107,40 +129,5 @@ export class ShowLoader {
     await this.cache.read(kind, name, priority, maxAgeMs).catch((error: unknown) => {
       if (failureOf(error)?.kind === 'unreachable') throw error;
     });
-  }
-
-  private async readAll(since: number, isWanted: () => boolean): Promise<void> {
-    const { cache } = this;
-    const age = (): number => Date.now() - since;
-    const readInTurn = async (items: Item[]): Promise<void> => {
-      const waiting = items.reverse();
-      const reader = async (): Promise<void> => {
-        for (let item = waiting.pop(); item && isWanted(); item = waiting.pop()) {
-          await this.readItem(item, 'background', age());
-        }
-      };
-      await Promise.all(Array.from({ length: BACKGROUND_READERS }, reader)).finally(() =>
-        waiting.splice(0),
-      );
-    };
-
-    const [{ controllers }, modelNames, groupNames] = await Promise.all([
-      cache.read('controllers', '', 'background', age()),
-      cache.read('modelNames', '', 'background', age()),
-      cache.read('groupNames', '', 'background', age()),
-    ]);
-    await readInTurn(
-      itemsOf(
-        'portMap',
-        controllers.map(({ name }) => name),
-      ),
-    );
-    // Models that no port map lists come first: any that xLights left out are among them.
-    const unlisted = unlistedNames(cache.current.show);
-    await readInTurn([
-      ...itemsOf('model', unique([...unlisted, ...modelNames])),
-      ...itemsOf('group', groupNames),
-    ]);
-    if (isWanted()) this.loadedSince = Math.max(this.loadedSince, since);
   }
 }

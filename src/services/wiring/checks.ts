@@ -2,7 +2,7 @@ import type { PortRef } from '@/types/edit';
 import type { Controller, Model, Show } from '@/types/show';
 import { groupBy, unique } from '@/utils/collections';
 import { remoteNumber } from '@/utils/protocols';
-import { listOf, plural } from '@/utils/text';
+import { inNaturalOrder, listOf, plural } from '@/utils/text';
 import { type ChainFault, chainKey, isChained, linksOf, modelsOn, walkChain } from './chains';
 import { portName, samePort } from './labels';
 import { listingsOn } from './listings';
@@ -39,7 +39,7 @@ const namesOf = (entries: ChainEntry[]): string[] =>
   unique(entries.map(({ modelName }) => modelName));
 
 function describeFault(fault: ChainFault): string {
-  const models = listOf(fault.models);
+  const models = listOf(inNaturalOrder(fault.models));
   switch (fault.kind) {
     case 'beginnings':
       return `${models} each begin this chain, so they get the same channels and only one is uploaded.`;

@@ -1,9 +1,10 @@
 import { MAX_REPLY_MEGABYTES } from '@/constants/limits';
 import type { Address } from '@/types/connection';
-import { DesktopError, formatAddress, messageOf } from '@/utils/failure';
+import { DesktopError, failureOf, formatAddress, messageOf } from '@/utils/failure';
 
 const MAX_REPLY_BYTES = MAX_REPLY_MEGABYTES * 1024 * 1024;
 const MAX_ERROR_TEXT = 500;
+const MAX_BROKEN_READS = 3;
 
 /** Not URLSearchParams: xLights does not read `+` as a space. */
 export function commandPath(command: string, values: Record<string, string> = {}): string {
@@ -65,6 +66,35 @@ export function getText(
       });
     }
   });
+}
+
+interface ReadLimits {
+  timeoutMs: number;
+  /** For how long a read that timed out is asked again. */
+  patienceMs?: number;
+  signal?: AbortSignal;
+}
+
+/** Reads are harmless to repeat, and weak Wi-Fi breaks the odd connection. Never for a command. */
+export async function readText(
+  address: Address,
+  path: string,
+  { timeoutMs, patienceMs = 0, signal }: ReadLimits,
+): Promise<string> {
+  const startedAt = Date.now();
+  for (let broken = 0; ;) {
+    try {
+      return await getText(address, path, timeoutMs, signal);
+    } catch (error) {
+      const failure = failureOf(error);
+      if (failure?.kind !== 'unreachable') throw error;
+      const waitedMs = Date.now() - startedAt;
+      const isOver = failure.timedOut
+        ? waitedMs >= patienceMs
+        : ++broken >= MAX_BROKEN_READS || waitedMs > Math.max(patienceMs, timeoutMs / 4);
+      if (isOver) throw error;
+    }
+  }
 }
 
 /** Whether any web server answers there, even one whose replies a browser may not read. */

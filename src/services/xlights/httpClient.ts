@@ -4,7 +4,7 @@ import type { Address } from '@/types/connection';
 import { sleep } from '@/utils/time';
 import type { DesktopClient, Priority, SlowListener } from './DesktopClient';
 import { createEditor } from './editor';
-import { commandPath, getText } from './http';
+import { commandPath, getText, readText } from './http';
 import { createReader, type Send } from './reader';
 
 const RANK: Record<Priority, number> = { background: 0, visible: 1, tapped: 2 };
@@ -41,41 +41,44 @@ export function createHttpClient({
   }
 
   const read: Send = (path, { priority = 'tapped', signal } = {}) =>
-    enqueue(() => getText(address, path, timeoutMs(), signal), priority);
+    enqueue(() => readText(address, path, { timeoutMs: timeoutMs(), signal }), priority);
 
-  /** Waits past the timeout setting: dropping a long command can crash xLights. */
-  async function waitFor(path: string, patienceMs: number, onSlow: SlowListener): Promise<string> {
+  /** Tells the listener while a request outlasts the timeout setting. */
+  async function watch(reply: Promise<string>, onSlow: SlowListener): Promise<string> {
     let isSlow = false;
     const timer = setTimeout(() => onSlow((isSlow = true)), timeoutMs());
     try {
-      return await getText(address, path, patienceMs);
+      return await reply;
     } finally {
       clearTimeout(timer);
       if (isSlow) onSlow(false);
     }
   }
 
+  /** Sent once, and waited for past the timeout setting: dropping a command can crash xLights. */
+  const sendOnce = (path: string, patienceMs: number, onSlow: SlowListener): Promise<string> =>
+    watch(getText(address, path, patienceMs), onSlow);
+
   const command = (path: string, patienceMs: number, onSlow: SlowListener): Promise<string> =>
-    enqueue(() => waitFor(path, patienceMs, onSlow), 'tapped');
+    enqueue(() => sendOnce(path, patienceMs, onSlow), 'tapped');
 
   const edit: DesktopClient['edit'] = async (work, onSlow) => {
     const own = newQueue();
-    let hasWritten = false;
-    // A write keeps the desktop busy after its reply, so later reads get the same patience.
-    const send: Send = (path) =>
+    let patienceMs = 0;
+    const ownRead: Send = (path) =>
       own.add(
-        () =>
-          hasWritten ? waitFor(path, writePatienceMs, onSlow) : getText(address, path, timeoutMs()),
+        () => watch(readText(address, path, { timeoutMs: timeoutMs(), patienceMs }), onSlow),
         { throwOnTimeout: true },
       );
     const write: Send = (path) => {
-      hasWritten = true;
-      return send(path);
+      // A write keeps the desktop busy after its reply, so later reads get the same patience.
+      patienceMs = writePatienceMs;
+      return sendOnce(path, writePatienceMs, onSlow);
     };
     queue.pause();
     try {
       await Promise.allSettled(inFlight);
-      return await work(createEditor({ address, read: send, write, pause }));
+      return await work(createEditor({ address, read: ownRead, write, pause }));
     } finally {
       own.clear();
       await own.onIdle();

@@ -10,7 +10,7 @@ export const test = base.extend({
   appHost: ['127.0.0.1', { option: true }],
 
   /** Starts stand-ins for one test. */
-  start: async ({}, provide) => {
+  start: async ({ page: _page }, provide) => {
     const running = [];
     await provide(async (show = 'yard', options = {}) => {
       const standIn = await startStandIn({
@@ -24,7 +24,7 @@ export const test = base.extend({
   },
 
   /** Where the page may send requests, beside the app's own server. A test adds to it. */
-  allowed: async ({}, provide) => provide([]),
+  allowed: async ({ page: _page }, provide) => provide([]),
 
   /** The app, freshly installed. Every test proves that it asked nobody else, and threw nothing. */
   app: async ({ page, context, appHost, allowed }, provide) => {
