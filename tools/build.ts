@@ -16,6 +16,6 @@ if (process.argv.includes('--phones')) {
     outfile: path.join(ROOT, 'dist/serve.js'),
     bundle: true,
     platform: 'node',
-    packages: 'external',
+    minify: true,
   });
 }

@@ -42,7 +42,7 @@ test('shows the offline banner on every tab, keeps the show, and recovers', asyn
     await expect(app.button('Retry')).toBeVisible();
   }
   await expect(rowOf(app, 'Garage')).toBeVisible();
-  await expect(app.page.getByRole('alert')).toContainText('was read less than a minute ago');
+  await expect(app.page.getByRole('alert')).toContainText('Last read less than a minute ago');
   await context.setOffline(false);
   await expect(app.button('Retry')).toBeHidden();
 });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { useSession } from '@/contexts/SessionContext';
 import { useActiveProfile } from '@/contexts/SettingsContext';
+import { useIsCramped } from '@/hooks/useIsCramped';
 import { useFetchedAt, useLinkProblem } from '@/hooks/useLink';
 import { useNow } from '@/hooks/useNow';
 import { useRoutes } from '@/navigation/routes';
@@ -17,20 +18,26 @@ function Banner({ problem }: { problem: Diagnosis }): ReactElement {
   const navigation = useRoutes();
   const profileId = useActiveProfile()?.id;
   const fetchedAt = useFetchedAt();
+  const shape = useIsCramped() ? 'slim' : 'regular';
   const now = useNow(10_000);
   const retry = useMutation({ mutationFn: () => session.refresh() });
   const isOnSettings = useRoute().name === 'Settings';
   const age =
-    fetchedAt === null || isOnSettings
-      ? undefined
-      : `What you see was read ${formatAge(now - fetchedAt)}.`;
+    fetchedAt === null || isOnSettings ? undefined : `Last read ${formatAge(now - fetchedAt)}.`;
   const mayHaveMoved = problem.kind === 'unreachable' || problem.kind === 'refused';
   return (
-    <ScrollView className="max-h-[45%] grow-0" contentContainerClassName="px-3 pb-2">
+    <ScrollView className="max-h-[70%] grow-0" contentContainerClassName="px-3 pb-2">
       <LinkNotice problem={problem} footnote={age}>
-        <Button label="Retry" icon="refresh" isBusy={retry.isPending} onPress={retry.mutate} />
+        <Button
+          shape={shape}
+          label="Retry"
+          icon="refresh"
+          isBusy={retry.isPending}
+          onPress={retry.mutate}
+        />
         {problem.kind !== 'offline' && problem.kind !== 'denied' && !isOnSettings && (
           <Button
+            shape={shape}
             label="Settings"
             spokenLabel="Open Settings"
             icon="settings-outline"
@@ -39,6 +46,7 @@ function Banner({ problem }: { problem: Diagnosis }): ReactElement {
         )}
         {mayHaveMoved && (
           <Button
+            shape={shape}
             label="Find"
             spokenLabel="Find my desktop"
             icon="search"

@@ -1,6 +1,6 @@
 import type { Address } from '@/types/connection';
 import { DesktopError, failureOf } from '@/utils/failure';
-import { parseVersion } from '@/utils/version';
+import { parseVersion, supportFor } from '@/utils/version';
 import type { DesktopReader, ReadOptions } from './DesktopClient';
 import { commandPath } from './http';
 import { parseControllers } from './parseControllers';
@@ -36,13 +36,8 @@ export async function readVersion(
   return version;
 }
 
-export function readFolder(send: Send, options?: ReadOptions): Promise<string | null> {
-  return send(commandPath('getShowFolder'), options).catch((error: unknown) => {
-    // Old releases lack the command.
-    if (httpFailure(error, 404) === null) throw error;
-    return null;
-  });
-}
+export const readFolder = (send: Send, options?: ReadOptions): Promise<string> =>
+  send(commandPath('getShowFolder'), options);
 
 export function createReader(send: Send, address: Address): DesktopReader {
   const readAttributes = (name: string, options?: ReadOptions): Promise<string> =>
@@ -53,11 +48,15 @@ export function createReader(send: Send, address: Address): DesktopReader {
 
   return {
     async getStatus(options) {
-      const [version, folder] = await Promise.all([
+      const [version, folder] = await Promise.allSettled([
         readVersion(send, address, options),
         readFolder(send, options),
       ]);
-      return { version, folder };
+      if (version.status === 'rejected') throw version.reason;
+      // Releases too old to use may lack the command, which a browser sees as a broken connection.
+      if (supportFor(version.value) === 'none') return { version: version.value, folder: null };
+      if (folder.status === 'rejected') throw folder.reason;
+      return { version: version.value, folder: folder.value };
     },
     getControllers: async (options) => parseControllers(await send(CONTROLLERS_PATH, options)),
     getPortMap: async (name, options) =>
