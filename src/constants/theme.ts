@@ -20,7 +20,7 @@ export const LIGHT = {
   badSoft: '#fef2f2',
 };
 
-export type ColorName = keyof typeof LIGHT;
+type ColorName = keyof typeof LIGHT;
 export type Palette = Record<ColorName, string>;
 
 export const DARK: Palette = {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { Facts } from '@/components/Facts';
+import { LinkRow } from '@/components/LinkRow';
 import { HoldersSection } from '@/components/models/HoldersSection';
 import { PropertiesSection } from '@/components/models/PropertiesSection';
 import { WiringSection } from '@/components/models/WiringSection';
@@ -13,7 +14,7 @@ import { Waiting } from '@/components/status/Waiting';
 import { useDesktopVersion, useSupport } from '@/hooks/useLink';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { useVisit, useWatched } from '@/hooks/useVisit';
-import type { ScreenProps } from '@/navigation/routes';
+import { type ScreenProps, useRoutes } from '@/navigation/routes';
 import { problemsOf } from '@/services/session/problems';
 import { failureFor, type Snapshot } from '@/services/session/snapshot';
 import { visitModel } from '@/services/session/visits';
@@ -22,8 +23,9 @@ import { factsOf } from '@/services/wiring/modelFacts';
 import type { Model } from '@/types/show';
 
 function Details({ snapshot, model }: { snapshot: Snapshot; model: Model }): ReactElement {
+  const navigation = useRoutes();
   const facts = factsOf(snapshot.show, model);
-  const { universe, controllerName } = facts;
+  const { universe, controllerName, origin } = facts;
   const problems = problemsOf(snapshot, findController(snapshot.show, controllerName));
   const awaitsPortMap =
     controllerName !== null && !snapshot.show.portMaps.has(controllerName) && !snapshot.isComplete;
@@ -45,6 +47,14 @@ function Details({ snapshot, model }: { snapshot: Snapshot; model: Model }): Rea
             ['Start channel', model.startChannel],
           ]}
         />
+        {origin && (
+          <LinkRow
+            icon="link-outline"
+            title={origin.name}
+            note="Its start channel leads here"
+            onPress={() => navigation.push(origin.kind, { name: origin.name })}
+          />
+        )}
       </Section>
       <HoldersSection snapshot={snapshot} name={model.name} />
       <PropertiesSection extra={model.extra} />

@@ -27,3 +27,6 @@ export function memoize<K extends object, V>(compute: (input: K) => V): (input: 
     return results.get(input) as V;
   };
 }
+
+/** Compares plain data by value. */
+export const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);

@@ -243,6 +243,18 @@ describe('all or nothing', () => {
     );
   });
 
+  it("leaves someone's own edit on the desktop alone while it puts a move back", async () => {
+    const { standIn, client, truth } = await openDesktop();
+    const show = await truth();
+    standIn.desktop.edit('Eave RGBW', 'ModelControllerConnectionPort', '7');
+    const before = await truth();
+    standIn.faults.ignoreWrite = ({ key }) => key.endsWith('Port');
+    expect((await applyPlan(client, show, planFor(show, ...ARCH_TO_CANES).plan)).kind).toBe(
+      'notApplied',
+    );
+    expect(auditUnchanged(before, await truth())).toEqual([]);
+  });
+
   it.each([
     [
       'a model joined the destination',

@@ -85,6 +85,7 @@ describe.each(['yard', 'yard-2023.11'])('%s', (name) => {
       before: 'Roof Left',
       after: null,
     });
+    expect(facts(show, 'Roof Right').origin).toEqual({ kind: 'Model', name: 'Roof Left' });
     expect(facts(show, 'Chimney').universe).toEqual({ number: 201, channel: 1 });
     expect(facts(show, 'Bush A2')).toMatchObject({ before: 'Bush A1', after: null });
     expect(facts(show, 'Flood Left')).toMatchObject({ channelCount: 3, pixelCount: null });

@@ -4,6 +4,7 @@ import { useRoutes } from '@/navigation/routes';
 import type { Problem } from '@/services/wiring/checks';
 import { portKey, portTitle, stringAndRemote } from '@/services/wiring/labels';
 import type { ChainEntry, Port } from '@/services/wiring/ports';
+import { isSame } from '@/utils/collections';
 import { dotted, plural } from '@/utils/text';
 import { Badge } from '../Badge';
 import { CableLink, Socket } from '../Cable';
@@ -90,7 +91,4 @@ function Cable({ port, problems, canEdit }: Props): ReactElement {
 }
 
 /** Ports are worked out anew for each snapshot, so they are compared by what they say. */
-export const PortCard = memo(
-  Cable,
-  (before, now) => JSON.stringify(before) === JSON.stringify(now),
-);
+export const PortCard = memo(Cable, isSame);

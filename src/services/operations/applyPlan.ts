@@ -1,18 +1,12 @@
-import { describeDifference, differs } from '@/services/wiring/differences';
+import { describeDifference } from '@/services/wiring/differences';
+import { previewsOf } from '@/services/wiring/groups';
 import { controllersOf, stillFits, unmet } from '@/services/wiring/plan';
+import { strayChanges } from '@/services/wiring/strays';
 import { verifyPlan } from '@/services/wiring/verifyPlan';
 import type { DesktopClient, DesktopEditor } from '@/services/xlights/DesktopClient';
-import type {
-  Change,
-  Difference,
-  EditOutcome,
-  EditProgress,
-  Plan,
-  Proofs,
-  Unfinished,
-} from '@/types/edit';
+import type { EditOutcome, EditProgress, Plan, Proofs, Unfinished } from '@/types/edit';
 import type { Show } from '@/types/show';
-import { groupBy } from '@/utils/collections';
+import { groupBy, isSame } from '@/utils/collections';
 import { DesktopError } from '@/utils/failure';
 import { supportFor } from '@/utils/version';
 import { confirmShow } from './confirmShow';
@@ -24,32 +18,6 @@ export interface ApplyOptions {
   unfinished?: Unfinished | null;
   onProgress?: (progress: EditProgress) => void;
   onSlow?: (isSlow: boolean) => void;
-}
-
-const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
-/** Models that caught a write meant for another, after a click on the desktop, and their followers. */
-function strayChanges(plan: Plan, before: Show, now: Show, { field }: Difference): Change[] {
-  const planned = new Set(plan.changes.map(({ model }) => model));
-  const altered = [...before.models.values()].flatMap(({ name, wiring }) => {
-    const current = now.models.get(name)?.wiring;
-    return current && !planned.has(name) && !isSame(current, wiring)
-      ? [{ name, wiring, current }]
-      : [];
-  });
-  const hit = altered.filter(
-    ({ wiring, current }) =>
-      current[field] !== wiring[field] ||
-      (field === 'chainAfter' && differs('handSetChannel', current, wiring)),
-  );
-  const followers = altered.filter(
-    (model) => !hit.includes(model) && hit.some(({ name }) => name === model.wiring.chainAfter),
-  );
-  return [...hit, ...followers].map(({ name, wiring }) => ({
-    model: name,
-    from: wiring,
-    to: wiring,
-  }));
 }
 
 /** One attempt at a plan: all of it, none of it, or an exact account. */
@@ -141,11 +109,10 @@ class Edit {
     this.show = await readShow(editor);
   }
 
-  /** Models of one preview are in reach together, and the first claim comes before any write. */
+  /** Models of the same previews are in reach together, and the first claim precedes any write. */
   private async checkReach(): Promise<Setback | null> {
-    const byPreview = groupBy(
-      this.plan.changes,
-      ({ model }) => this.show.models.get(model)?.layoutGroup ?? '',
+    const byPreview = groupBy(this.plan.changes, ({ model }) =>
+      previewsOf(this.show, model).join('\n'),
     );
     for (const [change] of [...byPreview.values()].slice(1)) {
       if (!change) continue;

@@ -24,7 +24,7 @@ export function describeOutcome(outcome: EditOutcome): Account {
       return {
         title: `${outcome.model.name} is out of reach, so nothing was changed.`,
         lines: [
-          "On the desktop, set the Layout tab's Preview to All Models, and make sure that the show has at least one model group. Then save again.",
+          "On the desktop, close any open dialog, set the Layout tab's Preview to All Models, and make sure that the show has at least one model group. Then save again.",
         ],
       };
     case 'notApplied':

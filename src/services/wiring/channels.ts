@@ -16,7 +16,7 @@ export const findController = (show: Show, name: string | null): Controller | un
 export const controllerAt = (show: Show, channel: number): Controller | undefined =>
   show.controllers.find((each) => each.startChannel <= channel && channel <= each.endChannel);
 
-export const entriesOf = (show: Show, controller: string): MappedEntry[] =>
+const entriesOf = (show: Show, controller: string): MappedEntry[] =>
   show.portMaps.get(controller)?.flatMap((port) => port.entries) ?? [];
 
 /** Only port maps know it, and only when they list every string. */

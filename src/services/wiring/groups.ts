@@ -1,5 +1,5 @@
 import type { Show } from '@/types/show';
-import { groupBy, memoize } from '@/utils/collections';
+import { groupBy, memoize, unique } from '@/utils/collections';
 import { inNaturalOrder } from '@/utils/text';
 import { nameSet } from './listings';
 
@@ -55,4 +55,10 @@ export function groupsHolding(show: Show, name: string): Holder[] {
   for (const inner of holders.keys())
     memberships.get(inner)?.forEach(({ group }) => add(group, inner));
   return [...holders].map(([group, through]) => ({ group, through }));
+}
+
+/** A model shows in its own preview, and in that of each group that holds it. */
+export function previewsOf(show: Show, name: string): (string | null | undefined)[] {
+  const holders = groupsHolding(show, name).map(({ group }) => show.groups.get(group));
+  return unique([show.models.get(name), ...holders].map((each) => each?.layoutGroup)).sort();
 }

@@ -60,7 +60,7 @@ export function listingsOn(show: Show, controllerName: string): Listing[] {
   return listings;
 }
 
-export const allListings = memoize((show: Show) =>
+const allListings = memoize((show: Show) =>
   show.controllers.flatMap(({ name }) => listingsOn(show, name)),
 );
 

@@ -2,8 +2,9 @@ import type { Model, Show } from '@/types/show';
 import { absoluteStart, channelCount, controllerOf, findController, pixelCount } from './channels';
 import { listingsOf } from './listings';
 import { type ChainEntry, type Port, portsOf } from './ports';
+import { parseStartChannel } from './startChannel';
 
-export interface Placement {
+interface Placement {
   port: Port;
   entry: ChainEntry;
 }
@@ -15,6 +16,8 @@ export interface ModelFacts {
   universe: { number: number; channel: number } | null;
   channelCount: number | null;
   pixelCount: number | null;
+  /** The model or controller that the start channel is counted from. */
+  origin: { kind: 'Model' | 'Controller'; name: string } | null;
   /** One for each string. */
   placements: Placement[];
   before: string | null;
@@ -26,6 +29,14 @@ function neighbour(placement: Placement | undefined, step: 1 | -1): string | nul
   const { port, entry } = placement;
   const cable = port.models.filter(({ smartRemote }) => smartRemote === entry.smartRemote);
   return cable[cable.indexOf(entry) + step]?.modelName ?? null;
+}
+
+function originOf({ startChannel }: Model, controllerName: string | null): ModelFacts['origin'] {
+  const typed = parseStartChannel(startChannel ?? '');
+  if (typed?.kind === 'afterModel' || typed?.kind === 'withModel')
+    return { kind: 'Model', name: typed.name };
+  const name = typed?.kind === 'controller' ? typed.name : controllerName;
+  return name === null ? null : { kind: 'Controller', name };
 }
 
 export function factsOf(show: Show, model: Model): ModelFacts {
@@ -45,6 +56,7 @@ export function factsOf(show: Show, model: Model): ModelFacts {
     universe: number === null || channel === null ? null : { number, channel },
     channelCount: channelCount(show, name),
     pixelCount: pixelCount(show, name),
+    origin: originOf(model, controllerName),
     placements,
     before: neighbour(placements[0], -1),
     after: neighbour(placements.at(-1), 1),

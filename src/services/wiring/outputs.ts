@@ -3,7 +3,7 @@ import { modelsOn } from './chains';
 
 const MULTICAST = 'MULTICAST';
 
-export const hasAddress = ({ ip }: Controller): boolean =>
+const hasAddress = ({ ip }: Controller): boolean =>
   ip.trim() !== '' && ip.toUpperCase() !== MULTICAST;
 
 /** Null unless the controller has a real address, which is then opened over http only. */
@@ -40,7 +40,7 @@ export function whyNoUpload(
 }
 
 /** Equal for two states of a show exactly when an upload would set the same outputs. */
-export function outputsFingerprint(show: Show, controller: Controller): string {
+function outputsFingerprint(show: Show, controller: Controller): string {
   const models = modelsOn(show, controller.name)
     .filter(({ wiring }) => wiring.port !== null)
     .map(({ name, wiring }) => JSON.stringify([name, wiring]).toLowerCase());

@@ -7,7 +7,7 @@ import { samePort } from './labels';
 import { namesOnPorts } from './plan';
 import { portOf, stringPlaces } from './strings';
 
-export interface PreviewEntry {
+interface PreviewEntry {
   modelName: string;
   string: number | null;
   stringCount: number;

@@ -47,7 +47,7 @@ export interface Size {
   strings: Span[];
 }
 
-export interface Remote {
+interface Remote {
   /** 0 for none, 1 for A. */
   number: number;
   /** How many remotes the model's strings spread over. */
