@@ -1,12 +1,14 @@
 import { applyPlan } from '@/services/operations/applyPlan';
 import { describeOutcome } from '@/services/operations/describeOutcome';
 import { readShow } from '@/services/operations/readShow';
+import { isChained } from '@/services/wiring/chains';
 import {
   draftOf,
   pickController,
   pickPort,
   pickProtocol,
   pickRemote,
+  wiringOf,
 } from '@/services/wiring/draft';
 import { whyUnsafe } from '@/services/wiring/plan';
 import { planMove } from '@/services/wiring/planMove';
@@ -48,13 +50,14 @@ function draftFrom(show: Show, model: Model, options: Options): ModelEdit {
   return { ...draft, dmxChannel: options['dmx-channel'] ?? draft.dmxChannel };
 }
 
-/** Another model's later string cannot be linked to, but a chain's beginning comes after it. */
-function afterGuestString(show: Show, model: Model, draft: ModelEdit): ModelEdit {
-  const atBeginning = { ...draft, chainAfter: null };
-  const { plan } = planMove(show, model, atBeginning);
+/** Some places take no link: after another model's later string, or wherever channels decide. */
+function withoutNeedlessLink(show: Show, model: Model, draft: ModelEdit): ModelEdit {
+  const unlinked = { ...draft, chainAfter: null };
+  const { plan } = planMove(show, model, unlinked);
   const cable = plan ? (previewPlan(show, plan)[0]?.models ?? []) : [];
   const before = cable[cable.findIndex(({ modelName }) => modelName === model.name) - 1];
-  return before?.modelName === draft.chainAfter && (before.string ?? 1) > 1 ? atBeginning : draft;
+  const takesNoLink = (before?.string ?? 1) > 1 || !isChained(wiringOf(show, model, draft));
+  return before?.modelName === draft.chainAfter && takesNoLink ? unlinked : draft;
 }
 
 export async function move(client: DesktopClient, options: Options): Promise<string> {
@@ -63,7 +66,7 @@ export async function move(client: DesktopClient, options: Options): Promise<str
   const model = named(typedName, show.models.values(), 'model');
   const { name } = model;
 
-  const draft = afterGuestString(show, model, draftFrom(show, model, options));
+  const draft = withoutNeedlessLink(show, model, draftFrom(show, model, options));
   const { plan, refusal } = planMove(show, model, draft);
   if (!plan) throw new Error(refusal.message);
   const danger = whyUnsafe(show, plan, name);
