@@ -1,5 +1,6 @@
 import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -12,6 +13,18 @@ export interface FieldProps {
 export const fieldBox = (error?: string): string =>
   `min-h-12 rounded-field border-2 bg-field ${error ? 'border-bad' : 'border-rule'}`;
 
+function FieldError({ error }: { error: string }): ReactElement {
+  useAnnouncement(error);
+  return (
+    <View role="alert" aria-live="polite" className="flex-row gap-1">
+      <Icon name="alert-circle" color="bad" size={18} />
+      <Text color="bad" className="flex-1">
+        {error}
+      </Text>
+    </View>
+  );
+}
+
 /** A control with its label above and its error or hint below. */
 export const Field = ({
   label,
@@ -23,12 +36,7 @@ export const Field = ({
     <Text variant="label">{label}</Text>
     {children}
     {error ? (
-      <View role="alert" aria-live="polite" className="flex-row gap-1">
-        <Icon name="alert-circle" color="bad" size={18} />
-        <Text color="bad" className="flex-1">
-          {error}
-        </Text>
-      </View>
+      <FieldError error={error} />
     ) : hint ? (
       <Text variant="caption" color="quiet">
         {hint}

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/hooks/toast';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ButtonRow } from './ButtonRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,6 +23,7 @@ export function Notice({
   isAlert = false,
   children,
 }: PropsWithChildren<Props>): ReactElement {
+  useAnnouncement(isAlert ? (title ?? lines[0]) : undefined);
   const { icon, fill, border } = TONES[tone];
   return (
     <View className={`gap-2 rounded-card border-2 p-3 ${fill} ${border}`}>

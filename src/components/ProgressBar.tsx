@@ -7,6 +7,7 @@ export function ProgressBar({ label, done }: { label: string; done: number }): R
   const percent = Math.round(done * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

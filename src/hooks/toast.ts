@@ -1,12 +1,9 @@
-import { AccessibilityInfo, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { messageOf } from '@/utils/failure';
 
 export type Tone = 'good' | 'warn' | 'bad' | 'accent';
 
 export function toast(tone: Tone, text: string): void {
-  // Android and browsers read the toast's live region, which iOS lacks.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text);
   Toast.show({
     type: 'notice',
     text1: text,

@@ -5,6 +5,7 @@ import { useSettings } from '@/contexts/SettingsContext';
 import { diagnose, type Diagnosis } from '@/services/device/diagnose';
 import { testAddress } from '@/services/xlights/scan';
 import type { Address } from '@/types/connection';
+import { useOnReturn } from './useOnReturn';
 
 interface ConnectionTest {
   isTesting: boolean;
@@ -17,13 +18,15 @@ interface ConnectionTest {
 export function useConnectionTest(): ConnectionTest {
   const { timeoutSeconds } = useSettings();
   const network = useNetwork();
-  const { data, error, isPending, mutate, reset } = useMutation({
+  const { data, error, isPending, mutate, reset, variables } = useMutation({
     mutationFn: (address: Address) => testAddress(address, timeoutSeconds * 1000),
   });
+  const problem = error && diagnose({ error, isUp: false, network, platform: Platform.OS });
+  useOnReturn(() => problem?.kind === 'denied' && variables && mutate(variables));
   return {
     isTesting: isPending,
     version: data ?? null,
-    problem: error && diagnose({ error, isUp: false, network, platform: Platform.OS }),
+    problem,
     test: mutate,
     reset,
   };

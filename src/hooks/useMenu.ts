@@ -1,4 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FONTS } from '@/constants/theme';
 import { usePalette } from './usePalette';
 
@@ -11,6 +12,7 @@ export interface MenuChoice {
 /** The platform's action sheet, in the app's colours where it is drawn by the app. */
 export function useMenu(): (title: string, choices: MenuChoice[]) => void {
   const { showActionSheetWithOptions } = useActionSheet();
+  const { bottom } = useSafeAreaInsets();
   const palette = usePalette();
   return (title, choices) =>
     showActionSheetWithOptions(
@@ -24,6 +26,7 @@ export function useMenu(): (title: string, choices: MenuChoice[]) => void {
         destructiveColor: palette.bad,
         containerStyle: {
           backgroundColor: palette.card,
+          paddingBottom: bottom,
           borderTopWidth: 2,
           borderColor: palette.outline,
         },

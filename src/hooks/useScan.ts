@@ -3,6 +3,7 @@ import { localSubnet } from '@/services/device/network';
 import { scanHosts } from '@/services/xlights/scan';
 import type { FoundDesktop } from '@/types/connection';
 import { hostsToScan } from '@/utils/subnet';
+import { useOnReturn } from './useOnReturn';
 
 interface ScanState {
   phase: 'scanning' | 'finished' | 'stopped' | 'noSubnet';
@@ -36,6 +37,8 @@ export function useScan(): ScanState & { stop: () => void; restart: () => void }
     })();
     return () => controller.abort();
   }, [isWanted]);
+
+  useOnReturn(() => state.phase === 'finished' && state.found.length === 0 && setState(STARTING));
 
   return {
     ...state,

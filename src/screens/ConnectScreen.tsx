@@ -20,6 +20,7 @@ import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSettings, useSettingsStore } from '@/contexts/SettingsContext';
 import { toastFailure } from '@/hooks/toast';
 import { useConnectionTest } from '@/hooks/useConnectionTest';
+import { useIsTyping } from '@/hooks/useIsTyping';
 import type { ScreenProps } from '@/navigation/routes';
 import { servingHost } from '@/services/device/network';
 import type { Address, FoundDesktop } from '@/types/connection';
@@ -30,6 +31,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
   const { profiles, unreadableProfiles } = useSettings();
   const confirm = useConfirm();
   const edited = profiles.find(({ id }) => id === route.params?.profileId);
+  const isTyping = useIsTyping();
   const isFirst = profiles.length === 0;
   const [isScanning, setIsScanning] = useState(route.params?.scan === true);
   const { isTesting, version, problem, test, reset } = useConnectionTest();
@@ -133,7 +135,7 @@ export function ConnectScreen({ navigation, route }: ScreenProps<'Connect'>): Re
       }
     >
       <Page>
-        {isFirst && <Wordmark />}
+        {isFirst && !isTyping && <Wordmark />}
         {isFirst && unreadableProfiles > 0 && (
           <Notice
             tone="warn"

@@ -1,20 +1,33 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { WebView } from 'react-native-webview';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
 import { WEB_UI_UNREACHABLE } from '@/constants/messages';
+import { useSettings } from '@/contexts/SettingsContext';
 import type { ScreenProps } from '@/navigation/routes';
+
+/** Web views report a tenth before anything has arrived. */
+const FIRST_BYTES = 0.15;
 
 export function ControllerWebScreen({
   navigation,
   route,
 }: ScreenProps<'ControllerWeb'>): ReactElement {
   const { name, url } = route.params;
-  const [hasFailed, setHasFailed] = useState(false);
+  const { timeoutSeconds } = useSettings();
+  const [phase, setPhase] = useState<'asking' | 'answered' | 'failed'>('asking');
+  // Left alone, a web view waits a minute or more for a controller that is off.
+  useEffect(() => {
+    if (phase !== 'asking') return;
+    const timer = setTimeout(() => setPhase('failed'), timeoutSeconds * 1000);
+    return () => clearTimeout(timer);
+  }, [phase, timeoutSeconds]);
+  const noteAnswer = (): void => setPhase((now) => (now === 'asking' ? 'answered' : now));
+
   return (
     <Screen title={name} onBack={navigation.goBack} showsLink={false}>
-      {hasFailed ? (
+      {phase === 'failed' ? (
         <EmptyState
           icon="globe-outline"
           title={WEB_UI_UNREACHABLE}
@@ -24,7 +37,7 @@ export function ControllerWebScreen({
             label="Try again"
             icon="refresh"
             kind="primary"
-            onPress={() => setHasFailed(false)}
+            onPress={() => setPhase('asking')}
           />
         </EmptyState>
       ) : (
@@ -37,7 +50,10 @@ export function ControllerWebScreen({
           // Links that miss the whitelist would open in another app, so they are refused here.
           originWhitelist={['*']}
           onShouldStartLoadWithRequest={(request) => /^(http:|about:)/.test(request.url)}
-          onError={() => setHasFailed(true)}
+          fraudulentWebsiteWarningEnabled={false}
+          onLoad={noteAnswer}
+          onLoadProgress={({ nativeEvent }) => nativeEvent.progress > FIRST_BYTES && noteAnswer()}
+          onError={() => setPhase('failed')}
         />
       )}
     </Screen>

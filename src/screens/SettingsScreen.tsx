@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { version } from '../../package.json';
@@ -31,6 +32,10 @@ export function SettingsScreen(): ReactElement {
   const { profiles, timeoutSeconds, unreadableProfiles } = useSettings();
   const confirm = useConfirm();
   const openMenu = useMenu();
+  const timeout = useMutation({
+    mutationFn: (seconds: number) => settings.setTimeoutSeconds(seconds),
+    onError: toastFailure('save the timeout'),
+  });
 
   const remove = async ({ id, label }: ConnectionProfile): Promise<void> => {
     const question = {
@@ -78,13 +83,9 @@ export function SettingsScreen(): ReactElement {
           <PickerField
             label="Request timeout"
             hint="How long to wait for the desktop to answer. Changes and uploads wait longer."
-            value={String(timeoutSeconds)}
+            value={String(timeout.isPending ? timeout.variables : timeoutSeconds)}
             choices={TIMEOUTS}
-            onChange={(seconds) =>
-              void settings
-                .setTimeoutSeconds(Number(seconds))
-                .catch(toastFailure('save the timeout'))
-            }
+            onChange={(seconds) => timeout.mutate(Number(seconds))}
           />
         </Section>
         <Section title="About" icon="information-circle-outline">

@@ -63,6 +63,12 @@ describe('AndroidManifest.xml', () => {
     expect(application).not.toHaveProperty('android:networkSecurityConfig');
   });
 
+  test("keeps the web view from checking a controller's pages with Google", () => {
+    expect(manifest().application[0]['meta-data']).toContainEqual({
+      $: { 'android:name': 'android.webkit.WebView.EnableSafeBrowsing', 'android:value': 'false' },
+    });
+  });
+
   test('keeps the saved connections out of cloud backups', () => {
     expect(manifest().application[0].$['android:allowBackup']).toBe('false');
   });

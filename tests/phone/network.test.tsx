@@ -53,7 +53,7 @@ describe('a desktop that stops answering', () => {
     await desktop.stop();
     pullToRefresh();
     await see(CANT_REACH);
-    await see(/What you see was read/);
+    await see(/Last read/);
     await findButton('Front Yard');
     await tap('Open Settings');
     expect(await findHeading('Settings')).toBeVisible();

@@ -40,6 +40,11 @@ test('a page that fails to load says so, and can be tried again', async () => {
   expect(screen.getByTestId('web-ui')).toBeOnTheScreen();
 });
 
+test('a controller that stays silent is given up on at the timeout', async () => {
+  await openWebUi();
+  await see('Controller web interface unreachable.');
+});
+
 test('a controller without an address has no web interface', async () => {
   await launchConnected();
   await type('Search controllers', 'DMX Dongle');

@@ -9,6 +9,7 @@ import { useFetchedAt, useLinkProblem } from '@/hooks/useLink';
 import { useNow } from '@/hooks/useNow';
 import { useRoutes } from '@/navigation/routes';
 import type { Diagnosis } from '@/services/device/diagnose';
+import { recheckNetwork } from '@/services/device/network';
 import { formatAge } from '@/utils/time';
 import { Button } from '../Button';
 import { LinkNotice } from './LinkNotice';
@@ -20,7 +21,7 @@ function Banner({ problem }: { problem: Diagnosis }): ReactElement {
   const fetchedAt = useFetchedAt();
   const shape = useIsCramped() ? 'slim' : 'regular';
   const now = useNow(10_000);
-  const retry = useMutation({ mutationFn: () => session.refresh() });
+  const retry = useMutation({ mutationFn: () => session.refresh(), onMutate: recheckNetwork });
   const isOnSettings = useRoute().name === 'Settings';
   const age =
     fetchedAt === null || isOnSettings ? undefined : `Last read ${formatAge(now - fetchedAt)}.`;

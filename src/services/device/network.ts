@@ -23,6 +23,9 @@ async function classify({ type }: NetInfoState): Promise<Network> {
   return 'local';
 }
 
+/** Android sends no event for joining a Wi-Fi that it does not route over. */
+export const recheckNetwork = (): void => void NetInfo.refresh();
+
 export function watchNetwork(onChange: (network: Network) => void): () => void {
   return NetInfo.addEventListener((state) => {
     void classify(state).then(onChange, () => onChange('local'));

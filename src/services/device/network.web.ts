@@ -17,3 +17,6 @@ export function watchNetwork(onChange: (network: Network) => void): () => void {
   report();
   return () => events.forEach((event) => window.removeEventListener(event, report));
 }
+
+/** A browser reports each change by itself. */
+export const recheckNetwork = (): void => undefined;

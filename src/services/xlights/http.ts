@@ -1,6 +1,7 @@
 import { MAX_REPLY_MEGABYTES } from '@/constants/limits';
 import type { Address } from '@/types/connection';
 import { DesktopError, failureOf, formatAddress, messageOf } from '@/utils/failure';
+import { NO_STORE } from './noStore';
 
 const MAX_REPLY_BYTES = MAX_REPLY_MEGABYTES * 1024 * 1024;
 const MAX_ERROR_TEXT = 500;
@@ -46,7 +47,7 @@ export function getText(
   return withDeadline(timeoutMs, outer, async (signal) => {
     try {
       const url = `http://${formatAddress(address)}${path}`;
-      const response = await fetch(url, { signal, redirect: 'error' });
+      const response = await fetch(url, { ...NO_STORE, signal, redirect: 'error' });
       if (Number(response.headers.get('content-length')) > MAX_REPLY_BYTES) {
         throw new DesktopError({ kind: 'replyTooLarge' });
       }
