@@ -42,6 +42,8 @@ export function Page({
 const Gap = (): ReactElement => <View className="h-2" />;
 const LIST_PADDING = { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 16 };
 const VIEWABILITY = { minimumViewTime: 50 };
+/** By default the list draws and measures its first screen two rows at a time. */
+const ONE_SCREEN_AT_ONCE = { initialDrawBatchSize: 7 };
 const FROM_THE_TOP = { disabled: true };
 
 type ListProps<T> = FlashListProps<T> & { refresh: Refresh; ref?: Ref<FlashListRef<T>> };
@@ -53,6 +55,7 @@ export function List<T>({ refresh, ...list }: ListProps<T>): ReactElement {
       refreshControl={usePull(refresh)}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={LIST_PADDING}
+      overrideProps={ONE_SCREEN_AT_ONCE}
       viewabilityConfig={VIEWABILITY}
       maintainVisibleContentPosition={FROM_THE_TOP}
       keyboardShouldPersistTaps="handled"

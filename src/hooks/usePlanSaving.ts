@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useRoutes } from '@/navigation/routes';
@@ -63,12 +63,18 @@ export function usePlanSaving({ snapshot, picks, planFor, subject }: Request): P
     ([kind, name]) =>
       (kind === 'model' ? show.models : show.portMaps).has(name) || failures[kind].has(name),
   );
-  const preview = plan && isRead ? previewPlan(show, plan) : null;
+  const preview = useMemo(
+    () => (plan && isRead ? previewPlan(show, plan) : null),
+    [show, plan, isRead],
+  );
   if (plan && preview && seen?.picks !== picks) setSeen({ picks, result: resultOf(show, plan) });
 
   usePreventRemove(isSaving, () => undefined);
   useEffect(() => {
-    if (isDone && !isSaving) navigation.goBack();
+    if (!isDone || isSaving) return;
+    // The good news is painted before the screen behind this one is drawn again.
+    const frame = requestAnimationFrame(() => startTransition(navigation.goBack));
+    return () => cancelAnimationFrame(frame);
   }, [isDone, isSaving, navigation]);
 
   const resumable = last?.isUnfinished && last.picks === picks ? unfinished?.edit.plan : undefined;

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useSession } from '@/contexts/SessionContext';
 import type { Snapshot } from '@/services/session/snapshot';
 
@@ -10,7 +10,8 @@ export function useSnapshot(): Snapshot {
   useFocusEffect(
     useCallback(() => {
       setSnapshot(store.getState());
-      return store.subscribe(setSnapshot);
+      // Drawn in slices, so that taps and replies are handled meanwhile.
+      return store.subscribe((next) => startTransition(() => setSnapshot(next)));
     }, [store]),
   );
   return snapshot;

@@ -2,10 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSession } from '@/contexts/SessionContext';
 import type { Item } from '@/services/session/snapshot';
-import { JUST_READ_MS } from '@/services/session/visits';
-
-/** A phone's screenful, asked for before the list has measured itself. */
-const MIN_ROWS = 10;
+import { FIRST_ROWS, JUST_READ_MS } from '@/services/session/visits';
 
 /** Reads items ahead of everything else, on each visit and whenever they are other ones. */
 export function useItems(items: Item[]): void {
@@ -24,7 +21,7 @@ export function useVisibleItems<Row>(
   itemsOf: (row: Row) => Item[],
 ): OnViewable {
   const [first, setFirst] = useState(0);
-  const [count, setCount] = useState(MIN_ROWS);
+  const [count, setCount] = useState(FIRST_ROWS);
   const start = Math.max(0, Math.min(first, rows.length - count));
   useItems(rows.slice(start, start + count).flatMap(itemsOf));
   return useCallback(({ viewableItems }) => {

@@ -34,7 +34,7 @@ function Form({ snapshot, model }: { snapshot: Snapshot; model: Model }): ReactE
     planFor,
     subject: name,
   });
-  const { plan, refusal } = planMove(show, model, draft);
+  const { plan, refusal } = useMemo(() => planMove(show, model, draft), [show, model, draft]);
   const isDirty = picked !== null && plan?.changes.length !== 0;
 
   return (

@@ -29,6 +29,7 @@ const LOOKALIKES: Record<string, string> = {
 };
 
 function fold(text: string): string {
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { portKey, portTitle, stringAndRemote } from '@/services/wiring/labels';
 import type { PortPreview } from '@/services/wiring/preview';
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** The cables that a move touches, as they will be. */
-export const PlanPreview = ({ title, ports, moved }: Props): ReactElement => (
+const Preview = ({ title, ports, moved }: Props): ReactElement => (
   <Section title={title} icon="eye-outline">
     {ports.map((port) => (
       <View
@@ -62,3 +62,5 @@ export const PlanPreview = ({ title, ports, moved }: Props): ReactElement => (
     ))}
   </Section>
 );
+
+export const PlanPreview = memo(Preview);

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { isChained } from '@/services/wiring/chains';
 import { findController } from '@/services/wiring/channels';
 import {
@@ -60,7 +60,7 @@ interface Props {
   onChange: (draft: ModelEdit) => void;
 }
 
-export function WiringPickers({ show, model, draft, refusal, onChange }: Props): ReactElement {
+function Pickers({ show, model, draft, refusal, onChange }: Props): ReactElement {
   // A field that is merely not picked yet is not an error.
   const errorOf = (field: keyof ModelEdit): string | undefined =>
     refusal?.field === field && (field === 'chainAfter' || draft[field] !== null)
@@ -173,3 +173,5 @@ export function WiringPickers({ show, model, draft, refusal, onChange }: Props):
     </Card>
   );
 }
+
+export const WiringPickers = memo(Pickers);

@@ -32,7 +32,7 @@ export class Rewirer {
   }
 
   async rewire(show: Show, name: string, wanted: Wiring): Promise<Setback | null> {
-    const found = this.note(await this.editor.getModel(name));
+    const found = this.note(await this.editor.getSettledModel(name));
     if (sameWiring(found.wiring, wanted)) return null;
     let model = await this.claims.claim(found, show);
     if (!model) return { kind: 'outOfReach', model: found };

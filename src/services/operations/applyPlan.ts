@@ -117,7 +117,7 @@ class Edit {
     for (const [change] of [...byPreview.values()].slice(1)) {
       if (!change) continue;
       this.onProgress({ text: `Reaching ${change.model}`, done: 0.1 });
-      const model = await this.editor.getModel(change.model);
+      const model = await this.editor.getSettledModel(change.model);
       if (!(await this.rewirer.claims.claim(model, this.show)))
         return { kind: 'outOfReach', model };
     }

@@ -12,8 +12,8 @@ import { isItem, type Item, type PartKind } from './snapshot';
 import { Uploads } from './Uploads';
 
 const HEARTBEAT_MS = 4000;
-/** Lets the first screen draw before the rest of the show is asked for. */
-const BACKGROUND_DELAY_MS = 200;
+/** Gathers the several reasons for a new pass that one refresh can bring. */
+const BACKGROUND_DELAY_MS = 50;
 
 export interface LinkState {
   /** Why the desktop cannot be read at the moment. */

@@ -1,11 +1,14 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { DesktopReader, Priority, ReadOptions } from '@/services/xlights/DesktopClient';
 import type { Show } from '@/types/show';
 import { type Item, type Parts, type PartKind, type Snapshot, SnapshotBuilder } from './snapshot';
 
 /** How long a reply may wait for others, so that a burst of them is drawn once. */
-const DRAW_DELAY_MS: Record<Priority, number> = { tapped: 0, visible: 150, background: 700 };
+const DRAW_DELAY_MS: Record<Priority, number> = { tapped: 0, visible: 150, background: 1200 };
+
+/** Keys are two strings, and the default hash is too slow for thousands of them. */
+const hashOf = (key: QueryKey): string => key.join(' ');
 
 export interface CacheListener {
   /** A part was read. `previous` is the same object if it has not changed. */
@@ -23,7 +26,9 @@ export class ShowCache {
   readonly store = createStore<Snapshot>(() => new SnapshotBuilder().build());
 
   private readonly queries = new QueryClient({
-    defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity } },
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity, queryKeyHashFn: hashOf },
+    },
   });
   private readonly fetchers: {
     [K in PartKind]: (name: string, options: ReadOptions) => Promise<Parts[K]>;
@@ -31,6 +36,7 @@ export class ShowCache {
   private builder = new SnapshotBuilder();
   private draw: { timer: ReturnType<typeof setTimeout>; at: number } | null = null;
   private holds = 0;
+  private lastOnScreenAt = 0;
 
   constructor(reader: DesktopReader, listener: CacheListener) {
     this.fetchers = {
@@ -68,6 +74,10 @@ export class ShowCache {
     priority: Priority = 'tapped',
     maxAgeMs = 0,
   ): Promise<Parts[K]> {
+    const noteOnScreen = (): void => {
+      if (priority !== 'background' && kind !== 'status') this.lastOnScreenAt = Date.now();
+    };
+    noteOnScreen();
     try {
       return await this.queries.fetchQuery({
         queryKey: [kind, name],
@@ -75,13 +85,19 @@ export class ShowCache {
         staleTime: maxAgeMs,
       });
     } finally {
+      noteOnScreen();
       this.publishWithin(DRAW_DELAY_MS[priority]);
     }
   }
 
+  /** How long ago a read for the screen last began or ended. */
+  get quietForMs(): number {
+    return Date.now() - this.lastOnScreenAt;
+  }
+
   /** When a part was last read, or 0. */
   readAt(kind: PartKind, name: string): number {
-    return this.queries.getQueryState([kind, name])?.dataUpdatedAt ?? 0;
+    return this.queries.getQueryCache().get(hashOf([kind, name]))?.state.dataUpdatedAt ?? 0;
   }
 
   /** Takes over what an edit read back. `known` is the show that the edit started from. */

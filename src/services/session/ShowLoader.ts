@@ -6,6 +6,7 @@ import type { Priority } from '@/services/xlights/DesktopClient';
 import type { Controller, Show } from '@/types/show';
 import { unique } from '@/utils/collections';
 import { failureOf } from '@/utils/failure';
+import { sleep } from '@/utils/time';
 import type { ShowCache } from './ShowCache';
 import type { Item } from './snapshot';
 
@@ -13,6 +14,9 @@ import type { Item } from './snapshot';
 const BACKGROUND_READERS = MAX_REQUESTS_IN_FLIGHT + 2;
 /** About a screenful, so that rows scrolled past cost little. */
 const VISIBLE_READERS = 16;
+
+/** Handling replies costs the phone time too, so the background waits while a screen fills. */
+const GIVE_WAY_MS = 200;
 
 const itemsOf = (kind: Item[0], names: readonly string[]): Item[] =>
   names.map((name) => [kind, name]);
@@ -74,7 +78,8 @@ export class ShowLoader {
         .reverse();
       const reader = async (): Promise<void> => {
         for (let next = waiting.pop(); next && isWanted(); next = waiting.pop()) {
-          await this.readItem(next.item, 'background', age());
+          while (cache.quietForMs < GIVE_WAY_MS) await sleep(GIVE_WAY_MS - cache.quietForMs);
+          if (isWanted()) await this.readItem(next.item, 'background', age());
         }
       };
       await Promise.all(Array.from({ length: BACKGROUND_READERS }, reader)).finally(() =>

@@ -1,4 +1,5 @@
 import { controllerOf, findController } from '@/services/wiring/channels';
+import { inNaturalOrder } from '@/utils/text';
 import type { Session } from './Session';
 import { namesOnController } from './ShowLoader';
 import type { Item } from './snapshot';
@@ -7,6 +8,9 @@ import type { Item } from './snapshot';
 
 /** A model that was read this recently is not read again for the next screen. */
 export const JUST_READ_MS = 3000;
+
+/** A phone's screenful, asked for before a list has measured itself. */
+export const FIRST_ROWS = 8;
 
 const FRESH_FOR_EDIT_MS = 60_000;
 
@@ -22,11 +26,19 @@ export async function visitController(session: Session, name: string): Promise<v
   void loader.loadVisible(namesOnController(cache.current.show, name).map(modelItem), JUST_READ_MS);
 }
 
-export const visitModels = (session: Session): Promise<void> =>
-  session.visit([
-    session.cache.read('modelNames'),
-    session.cache.read('groupNames', '', 'visible'),
-  ]);
+export async function visitModels(session: Session): Promise<void> {
+  const { cache, loader } = session;
+  const isFirstVisit = cache.current.show.models.size === 0;
+  const names = cache.read('modelNames').then((all) => {
+    // The first rows are on their way while their names are being drawn.
+    if (isFirstVisit)
+      void loader.loadVisible(
+        inNaturalOrder(all).slice(0, FIRST_ROWS).map(modelItem),
+        JUST_READ_MS,
+      );
+  });
+  await session.visit([names, cache.read('groupNames', '', 'visible')]);
+}
 
 export async function visitModel(session: Session, name: string): Promise<void> {
   const { cache } = session;

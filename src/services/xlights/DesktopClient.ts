@@ -32,8 +32,8 @@ export interface DesktopReader {
  * (see claim.ts). Each one resolves to the named model as read back.
  */
 export interface DesktopEditor extends DesktopReader {
-  /** Lets the desktop finish its queued work. Call it straight after a read. */
-  settle(): Promise<void>;
+  /** Reads a model once the desktop has finished its queued work. A release must follow this. */
+  getSettledModel(name: string): Promise<Model>;
   /** Empties the selection, if the group is in the preview that the desktop shows. */
   releaseSelection(group: string): Promise<void>;
   setTransparency(model: string, value: number): Promise<Model>;

@@ -30,14 +30,13 @@ export class Claims {
     this.proofs = proofs;
   }
 
-  /** Call straight after reading `model`. Gives it as it then stands, or null if out of reach. */
+  /** `model` must come from `getSettledModel`. Gives it as it then stands, or null if out of reach. */
   async claim(model: Model, show: Show): Promise<Model | null> {
-    for (const group of releaseGroups(show, model)) {
-      await this.editor.settle();
+    for (const [attempt, group] of releaseGroups(show, model).entries()) {
+      const settled = attempt === 0 ? model : await this.editor.getSettledModel(model.name);
       await this.editor.releaseSelection(group);
-      const proved = await this.prove(model, show);
+      const proved = await this.prove(settled, show);
       if (proved) return proved;
-      await this.editor.getModel(model.name);
     }
     return null;
   }
@@ -48,7 +47,7 @@ export class Claims {
     for (const [name, original] of this.proofs.marked) {
       const model = await this.readIfPresent(name);
       if (!model || model.transparency === original) this.proofs.marked.delete(name);
-      else await this.claim(model, show);
+      else await this.claim(await this.editor.getSettledModel(name), show);
     }
   }
 

@@ -10,6 +10,8 @@ import { CONTROLLERS_PATH, createReader, type Send, VERSION_PATH } from './reade
 const HAND_SET_INDEX = 0;
 const UNASSIGNED_INDEX = 1;
 const FIRST_CONTROLLER_INDEX = 2;
+const SETTLE_MS = 120;
+const LAST_PAUSE_MS = 30;
 
 interface EditorParts {
   address: Address;
@@ -19,20 +21,32 @@ interface EditorParts {
 }
 
 export function createEditor({ address, read, write, pause }: EditorParts): DesktopEditor {
-  const reader = createReader(read, address);
+  /** When the desktop first answered a read after the last write. */
+  let quietSince: number | null = null;
+  const reader = createReader(async (path) => {
+    const body = await read(path);
+    quietSince ??= Date.now();
+    return body;
+  }, address);
 
-  const send = (model: string, key: string, data: string | number | boolean): Promise<string> =>
-    write(commandPath('setModelProperty', { model, key, data: String(data) }));
+  function send(model: string, key: string, data: string | number | boolean): Promise<string> {
+    quietSince = null;
+    return write(commandPath('setModelProperty', { model, key, data: String(data) }));
+  }
 
   async function set(model: string, key: string, data: string | number | boolean): Promise<Model> {
     await send(model, key, data);
     return reader.getModel(model);
   }
 
-  async function settle(): Promise<void> {
-    await pause(120);
-    await read(VERSION_PATH);
-    await pause(30);
+  /** A read, a pause, a read and a pause. Reads that were due anyway count. */
+  async function settle<T>(secondRead: () => Promise<T>): Promise<T> {
+    if (quietSince === null) await read(VERSION_PATH);
+    quietSince ??= Date.now();
+    await pause(Math.max(0, quietSince + SETTLE_MS - Date.now()));
+    const result = await secondRead();
+    await pause(LAST_PAUSE_MS);
+    return result;
   }
 
   /** Read at the last moment, because xLights does not check the index. */
@@ -102,13 +116,12 @@ export function createEditor({ address, read, write, pause }: EditorParts): Desk
 
   return {
     ...reader,
-    settle,
+    getSettledModel: (name) => settle(() => reader.getModel(name)),
     setWiring,
     setTransparency: (model, value) => set(model, 'ModelPixelTransparency', value),
     async releaseSelection(group) {
       await send(group, 'SubModels', 1);
-      await read(VERSION_PATH);
-      await settle();
+      await settle(() => read(VERSION_PATH));
     },
   };
 }
