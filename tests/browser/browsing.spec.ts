@@ -88,6 +88,20 @@ test("links a model to its neighbours, groups and port, and follows the browser'
   await expect(app.part('port pixel:17')).toBeInViewport();
 });
 
+test('a long list under another screen still draws only a screenful', async ({
+  app,
+  connect,
+  page,
+}) => {
+  await connect('tenfold', { faults: { serviceMs: 30 } });
+  await app.tab('Models');
+  await app.part('row').first().click();
+  await expect(app.part('fact Channel count')).toContainText(/\d/);
+  expect(
+    await page.locator('[data-testid="row"], [data-testid="unread-row"]').count(),
+  ).toBeLessThan(40);
+});
+
 test('says that a model was renamed while it was open', async ({ app, connect }) => {
   const standIn = await connect();
   await app.openModel('Wreath');

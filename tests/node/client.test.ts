@@ -1,4 +1,4 @@
-import { once, setMaxListeners } from 'node:events';
+import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { scanHosts, testAddress } from '@/services/xlights/scan';
 import { oneTo } from '@/utils/collections';
@@ -86,8 +86,6 @@ it.each([
 );
 
 describe('a scan', () => {
-  // Every probe in flight listens to the scan's one signal.
-  setMaxListeners(100);
   const hosts = oneTo(40).map((last) => `127.0.77.${last}`);
 
   it('lists each xLights on either port, with its version and show', async () => {
