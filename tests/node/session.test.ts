@@ -113,6 +113,7 @@ describe('edits', () => {
     expect((await move('Wreath', { port: 3 })).error.message).toMatch(
       /earlier change is unfinished/,
     );
+    expect((await move('Wreath', {})).error.message).toMatch(/earlier change is unfinished/);
     expect((await upload('Garage')).kind).toBe('notSent');
     expect(uploadsSent()).toEqual([]);
   });

@@ -119,9 +119,11 @@ export class Edits {
     if (!plan) return { kind: 'outdated', after: show };
 
     const earlier = this.store.getState().unfinished?.edit ?? null;
-    const touches = ({ model }: { model: string }): boolean =>
-      plan.changes.some((change) => change.model === model);
-    if (earlier && plan.changes.length > 0 && !earlier.plan.changes.some(touches)) {
+    const involved =
+      plan.changes.length > 0
+        ? plan.changes.map(({ model }) => model)
+        : [...plan.bystanders.keys()];
+    if (earlier && !earlier.plan.changes.some(({ model }) => involved.includes(model))) {
       throw new Error('An earlier change is unfinished. Finish or dismiss that one first.');
     }
     const outcome = await applyPlan(client, show, plan, {
