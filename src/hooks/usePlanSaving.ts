@@ -59,10 +59,14 @@ export function usePlanSaving({ snapshot, picks, planFor, subject }: Request): P
       ]
     : [];
   useItems(needed);
-  const isRead = needed.every(
-    ([kind, name]) =>
-      (kind === 'model' ? show.models : show.portMaps).has(name) || failures[kind].has(name),
-  );
+  // Only port maps say which controller a hand-set model is on, so the result waits for them all.
+  const portMaps = show.controllers.map(({ name }): [ItemKind, string] => ['portMap', name]);
+  const isRead =
+    snapshot.hasModelNames &&
+    [...needed, ...portMaps].every(
+      ([kind, name]) =>
+        (kind === 'model' ? show.models : show.portMaps).has(name) || failures[kind].has(name),
+    );
   const preview = useMemo(
     () => (plan && isRead ? previewPlan(show, plan) : null),
     [show, plan, isRead],
