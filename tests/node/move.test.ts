@@ -302,7 +302,7 @@ describe('all or nothing', () => {
     standIn.faults.dieAfterWrite = 8;
     expect((await move(...ARCH_TO_CANES)).report).toEqual({
       applied: ['Arch 3 after Arch 1'],
-      unconfirmed: ['Arch 2 on port 3'],
+      unconfirmed: ['Arch 2 back at transparency 0', 'Arch 2 on port 3'],
       remaining: ['Arch 2 after Cane 1', 'Cane 2 after Arch 2'],
     });
   });

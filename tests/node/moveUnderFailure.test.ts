@@ -66,7 +66,9 @@ function expectExactReport({ report }, { changes }, now) {
     changes.some(
       ({ model }) =>
         text.startsWith(`${model} `) &&
-        report.unconfirmed.some((sent) => sent.startsWith(`${model} `)),
+        report.unconfirmed.some(
+          (sent) => sent.startsWith(`${model} `) && !/transparency/.test(sent),
+        ),
     );
   const texts = changed.map(({ text }) => text);
   expect(report.applied.filter((text) => !isInDoubt(text)).sort()).toEqual(

@@ -75,11 +75,16 @@ export class Rewirer {
     const asWanted = ({ model, field, wanted }: Difference): string =>
       describeSetting(model, field, wanted);
     const { sent, marked } = this.proofs;
+    const marks = (isSent: boolean): string[] =>
+      [...marked]
+        .filter(([name]) => this.claims.unmarking.has(name) === isSent)
+        .map(([name, value]) => `${name} back at transparency ${value}`);
     return {
       applied: compare('from').map(({ model, field, actual }) =>
         describeSetting(model, field, actual),
       ),
       unconfirmed: [
+        ...marks(true),
         ...(unconfirmed ? [asWanted(unconfirmed)] : []),
         ...(sent
           ? [
@@ -87,15 +92,13 @@ export class Rewirer {
             ]
           : []),
       ],
-      remaining: [
-        ...compare('to').map(asWanted),
-        ...[...marked].map(([name, value]) => `${name} back at transparency ${value}`),
-      ],
+      remaining: [...compare('to').map(asWanted), ...marks(false)],
     };
   }
 
   private note(model: Model): Model {
     this.readBack.set(model.name, model.wiring);
+    this.claims.noteRead(model);
     return model;
   }
 }

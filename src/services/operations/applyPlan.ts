@@ -83,26 +83,35 @@ class Edit {
   /** Rereads what the plan rests on, and the whole show if any of that has changed. */
   private async catchUp(): Promise<void> {
     const { editor, show } = this;
-    const [status, { controllers }, modelNames, groupNames] = await Promise.all([
-      confirmShow(editor, show.folder),
-      editor.getControllers(),
+    const ports = controllersOf(this.plan);
+    // A port map is asked for only once its controller is known to be there still.
+    const reread = editor
+      .getControllers()
+      .then(({ controllers }) =>
+        isSame(controllers, show.controllers) && !this.earlier
+          ? rereadParts(editor, show, ports, this.involved)
+          : null,
+      );
+    const [fresh, modelNames, groupNames] = await Promise.all([
+      reread,
       editor.getModelNames(),
       editor.getGroupNames(),
+      confirmShow(editor, show.folder).then(({ version }) => {
+        if (supportFor(version) !== 'full') throw new DesktopError({ kind: 'tooOld', version });
+      }),
     ]);
-    if (supportFor(status.version) !== 'full')
-      throw new DesktopError({ kind: 'tooOld', version: status.version });
-
-    const hasSameOutline = isSame(
-      [controllers, modelNames, groupNames],
-      [show.controllers, show.modelNames, show.groupNames],
-    );
-    if (hasSameOutline && !this.earlier) {
-      const partsOf = ({ portMaps, models }: Show): unknown => [
-        controllersOf(this.plan).map((name) => portMaps.get(name)),
-        this.involved.map((name) => models.get(name)?.wiring),
-      ];
-      this.show = await rereadParts(editor, show, controllersOf(this.plan), this.involved);
-      if (isSame(partsOf(this.show), partsOf(show))) return;
+    const partsOf = ({ portMaps, models }: Show): unknown => [
+      ports.map((name) => portMaps.get(name)),
+      this.involved.map((name) => models.get(name)?.wiring),
+    ];
+    if (
+      fresh &&
+      isSame(modelNames, show.modelNames) &&
+      isSame(groupNames, show.groupNames) &&
+      isSame(partsOf(fresh), partsOf(show))
+    ) {
+      this.show = fresh;
+      return;
     }
     this.onProgress({ text: 'Reading the show again', done: 0.05 });
     if (this.earlier) await this.rewirer.claims.withdrawProofs(this.earlier.before);

@@ -1,5 +1,6 @@
 import type { Controller, Show } from '@/types/show';
 import { modelsOn } from './chains';
+import { channelRange } from './labels';
 
 const MULTICAST = 'MULTICAST';
 
@@ -56,12 +57,23 @@ export function markChangedOutputs(
   before: Show,
   after: Show,
 ): Map<string, string> {
+  // Spares the fingerprints of all the controllers whose models were not even read again.
+  const isUntouched = (was: Controller, is: Controller): boolean => {
+    const [old, now] = [modelsOn(before, was.name), modelsOn(after, is.name)];
+    return (
+      channelRange(was) === channelRange(is) &&
+      old.length === now.length &&
+      old.every((model, index) => model === now[index])
+    );
+  };
   const next = new Map<string, string>();
   for (const controller of after.controllers) {
     const old = before.controllers.find(({ name }) => name === controller.name);
     const hasOutputs = controller.ip !== '' && !controller.isPlayer;
+    if (!hasOutputs || (!marks.has(controller.name) && old && isUntouched(old, controller)))
+      continue;
     const uploaded = marks.get(controller.name) ?? (old && outputsFingerprint(before, old));
-    if (hasOutputs && uploaded && uploaded !== outputsFingerprint(after, controller)) {
+    if (uploaded && uploaded !== outputsFingerprint(after, controller)) {
       next.set(controller.name, uploaded);
     }
   }

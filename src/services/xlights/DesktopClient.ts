@@ -29,15 +29,15 @@ export interface DesktopReader {
 
 /**
  * Writes land on whichever model the desktop has selected, so every setter needs a claim first
- * (see claim.ts). Each one resolves to the named model as read back.
+ * (see claim.ts).
  */
 export interface DesktopEditor extends DesktopReader {
   /** Reads a model once the desktop has finished its queued work. A release must follow this. */
   getSettledModel(name: string): Promise<Model>;
   /** Empties the selection, if the group is in the preview that the desktop shows. */
   releaseSelection(group: string): Promise<void>;
-  setTransparency(model: string, value: number): Promise<Model>;
-  /** `host` is the controller whose protocols apply to the model at this moment. */
+  setTransparency(model: string, value: number): Promise<void>;
+  /** Gives the model as read back. `host` is the controller whose protocols apply to it just now. */
   setWiring(
     model: Model,
     field: WiringField,

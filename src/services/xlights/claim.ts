@@ -21,6 +21,9 @@ function releaseGroups(show: Show, model: Model): string[] {
  * `proofs` is kept current at every step, so that a lost connection leaves a record to undo.
  */
 export class Claims {
+  /** Marked models whose own transparency has been sent, and not read back yet. */
+  readonly unmarking = new Set<string>();
+
   private readonly editor: DesktopEditor;
   private readonly proofs: Proofs;
   private lastClaimed: string | null = null;
@@ -30,7 +33,7 @@ export class Claims {
     this.proofs = proofs;
   }
 
-  /** `model` must come from `getSettledModel`. Gives it as it then stands, or null if out of reach. */
+  /** `model` must come from `getSettledModel`. Gives it as the proof read it, or null if out of reach. */
   async claim(model: Model, show: Show): Promise<Model | null> {
     for (const [attempt, group] of releaseGroups(show, model).entries()) {
       const settled = attempt === 0 ? model : await this.editor.getSettledModel(model.name);
@@ -44,11 +47,18 @@ export class Claims {
   /** Undoes whatever earlier proofs left behind. */
   async withdrawProofs(show: Show): Promise<void> {
     if (this.proofs.sent) await this.locate(this.proofs.sent);
-    for (const [name, original] of this.proofs.marked) {
-      const model = await this.readIfPresent(name);
-      if (!model || model.transparency === original) this.proofs.marked.delete(name);
-      else await this.claim(await this.editor.getSettledModel(name), show);
+    for (const name of this.proofs.marked.keys()) {
+      await this.rereadMarked(name);
+      if (!this.proofs.marked.has(name)) continue;
+      await this.claim(await this.editor.getSettledModel(name), show);
+      await this.rereadMarked(name);
     }
+  }
+
+  /** A mark stays on record until a read shows that it is gone. */
+  noteRead({ name, transparency }: Model): void {
+    this.unmarking.delete(name);
+    if (this.proofs.marked.get(name) === transparency) this.proofs.marked.delete(name);
   }
 
   private async prove(model: Model, show: Show): Promise<Model | null> {
@@ -56,10 +66,13 @@ export class Claims {
     const value = original < MAX_TRANSPARENCY ? original + 1 : original - 1;
     const proof = { model: name, value, original, show };
     this.proofs.sent = proof;
-    if ((await this.editor.setTransparency(name, value)).transparency === value) {
+    await this.editor.setTransparency(name, value);
+    const proved = await this.editor.getModel(name);
+    if (proved.transparency === value) {
       this.noteMark(name, original);
       this.lastClaimed = name;
-      return this.unmark(name);
+      await this.unmark(name);
+      return proved;
     }
     // A model that caught the proof is the selected one, so it takes the cure without a claim.
     const caught = await this.locate(proof);
@@ -89,11 +102,15 @@ export class Claims {
     if (!this.proofs.marked.has(name)) this.proofs.marked.set(name, original);
   }
 
-  private async unmark(name: string): Promise<Model> {
-    const original = this.proofs.marked.get(name) ?? 0;
-    const model = await this.editor.setTransparency(name, original);
-    if (model.transparency === original) this.proofs.marked.delete(name);
-    return model;
+  private unmark(name: string): Promise<void> {
+    this.unmarking.add(name);
+    return this.editor.setTransparency(name, this.proofs.marked.get(name) ?? 0);
+  }
+
+  private async rereadMarked(name: string): Promise<void> {
+    const model = await this.readIfPresent(name);
+    if (model) this.noteRead(model);
+    else this.proofs.marked.delete(name);
   }
 
   private readIfPresent(name: string): Promise<Model | null> {

@@ -118,7 +118,9 @@ export function createEditor({ address, read, write, pause }: EditorParts): Desk
     ...reader,
     getSettledModel: (name) => settle(() => reader.getModel(name)),
     setWiring,
-    setTransparency: (model, value) => set(model, 'ModelPixelTransparency', value),
+    async setTransparency(model, value) {
+      await send(model, 'ModelPixelTransparency', value);
+    },
     async releaseSelection(group) {
       await send(group, 'SubModels', 1);
       await settle(() => read(VERSION_PATH));
