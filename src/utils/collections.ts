@@ -28,5 +28,15 @@ export function memoize<K extends object, V>(compute: (input: K) => V): (input: 
   };
 }
 
+/** Computes again only when the input is not the one before. */
+export function memoizeLast<K, V>(compute: (input: K) => V): (input: K) => V {
+  let last: { input: K; result: V } | undefined;
+  return (input) => {
+    if (!last || last.input !== input) last = { input, result: compute(input) };
+    return last.result;
+  };
+}
+
 /** Compares plain data by value. */
-export const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+export const isSame = (a: unknown, b: unknown): boolean =>
+  a === b || JSON.stringify(a) === JSON.stringify(b);

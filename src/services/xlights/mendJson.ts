@@ -1,4 +1,5 @@
 const STRING_OR_STRAY_COMMA = /"[^"\\]*(?:\\[^][^"\\]*)*(?:"|\\?$)|\[,(?=\{)/g;
+const MAYBE_BROKEN = /[\t\n\r]|\[,/;
 const RAW_WHITESPACE = /[\t\n\r]/g;
 
 /**
@@ -6,6 +7,7 @@ const RAW_WHITESPACE = /[\t\n\r]/g;
  * strings, and a list that opens with a comma. Strings keep their exact text.
  */
 export function mendJson(body: string): string {
+  if (!MAYBE_BROKEN.test(body)) return body;
   return body.replace(STRING_OR_STRAY_COMMA, (token) =>
     token === '[,' ? '[' : token.replace(RAW_WHITESPACE, (raw) => JSON.stringify(raw).slice(1, -1)),
   );

@@ -70,8 +70,8 @@ const SHOWN_ELSEWHERE = new Set([
 export function parseModel(body: string, name: string): Model {
   const { own, connection } = readAttributes(body, `model ${name}`);
   const extra: Record<string, string> = {};
-  for (const [key, value] of [...Object.entries(own), ...Object.entries(connection)]) {
-    if (value !== undefined && !SHOWN_ELSEWHERE.has(key)) extra[key] = value;
+  for (const attributes of [own, connection]) {
+    for (const key in attributes) if (!SHOWN_ELSEWHERE.has(key)) extra[key] = attributes[key] ?? '';
   }
   return {
     name,

@@ -1,4 +1,5 @@
 import type { Address } from '@/types/connection';
+import { memoizeLast } from '@/utils/collections';
 import { DesktopError, failureOf } from '@/utils/failure';
 import { parseVersion, supportFor } from '@/utils/version';
 import type { DesktopReader, ReadOptions } from './DesktopClient';
@@ -39,6 +40,11 @@ export async function readVersion(
 export const readFolder = (send: Send, options?: ReadOptions): Promise<string> =>
   send(commandPath('getShowFolder'), options);
 
+// The lists are long, are read before every command, and seldom differ from the last time.
+const toControllers = memoizeLast(parseControllers);
+const toModelNames = memoizeLast((body: string) => parseNames(body, 'the models'));
+const toGroupNames = memoizeLast((body: string) => parseNames(body, 'the groups'));
+
 export function createReader(send: Send, address: Address): DesktopReader {
   const readAttributes = (name: string, options?: ReadOptions): Promise<string> =>
     send(commandPath('getModel', { model: name }), options).catch((error: unknown) => {
@@ -58,13 +64,13 @@ export function createReader(send: Send, address: Address): DesktopReader {
       if (folder.status === 'rejected') throw folder.reason;
       return { version: version.value, folder: folder.value };
     },
-    getControllers: async (options) => parseControllers(await send(CONTROLLERS_PATH, options)),
+    getControllers: async (options) => toControllers(await send(CONTROLLERS_PATH, options)),
     getPortMap: async (name, options) =>
       parsePortMap(await send(commandPath('getControllerPortMap', { name }), options), name),
     getModelNames: async (options) =>
-      parseNames(await send(commandPath('getModels', { groups: 'false' }), options), 'the models'),
+      toModelNames(await send(commandPath('getModels', { groups: 'false' }), options)),
     getGroupNames: async (options) =>
-      parseNames(await send(commandPath('getModels', { models: 'false' }), options), 'the groups'),
+      toGroupNames(await send(commandPath('getModels', { models: 'false' }), options)),
     getModel: async (name, options) => parseModel(await readAttributes(name, options), name),
     getGroup: async (name, options) => parseGroup(await readAttributes(name, options), name),
   };
