@@ -15,7 +15,7 @@ module.exports = {
     spacing: Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])),
     extend: {
       colors: Object.fromEntries(Object.keys(LIGHT).map((name) => [name, `var(--${name})`])),
-      fontFamily: { body: [FONTS.body], title: [FONTS.title] },
+      fontFamily: FONTS,
       borderRadius: { field: '8px', card: '12px', dialog: '16px', sheet: '20px' },
       maxWidth: { page: '720px', dialog: '400px' },
     },

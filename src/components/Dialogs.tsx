@@ -1,10 +1,16 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  memo,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+} from 'react';
 import { Modal, ScrollView, View } from 'react-native';
-import { useStore } from 'zustand';
 import { type OpenQuestion, useOpenQuestion } from '@/contexts/ConfirmContext';
-import { useSession, useSessionIfAny } from '@/contexts/SessionContext';
+import { useSessionIfAny } from '@/contexts/SessionContext';
 import { useEditsState } from '@/hooks/useEdits';
+import { useLoadProgress } from '@/hooks/useLoadProgress';
 import { useUploads } from '@/hooks/useUploads';
 import { isUnderWay } from '@/services/session/Uploads';
 import type { EditProgress } from '@/types/edit';
@@ -58,15 +64,13 @@ const QuestionBody = ({ title, lines, action, isRisky, answer }: OpenQuestion): 
 
 function ProgressBody({ text, done }: EditProgress): ReactElement {
   const isSlow = useEditsState((state) => state.isSlow);
-  const loaded = useStore(useSession().cache.store, (state) =>
-    state.isComplete ? null : state.loaded / (state.total || 1),
-  );
+  const reading = useLoadProgress(done === 0);
   return (
     <DialogBody title="Working on the desktop">
       <Text aria-live="polite" className="text-center">
         {text}…
       </Text>
-      <ProgressBar label="Progress" done={done || (loaded ?? 0)} />
+      <ProgressBar label="Progress" done={done || (reading.done < 1 ? reading.done : 0)} />
       <Text variant="caption" color={isSlow ? 'warn' : 'quiet'} className="text-center">
         {isSlow
           ? 'xLights is still working. This can take up to two minutes.'
@@ -83,7 +87,7 @@ function StayAwake(): null {
 }
 
 /** One modal serves questions and progress, since iOS cannot swap two of them at once. */
-function Dialog({ progress }: { progress: EditProgress | null }): ReactElement {
+const Dialog = memo(function Dialog({ progress }: { progress: EditProgress | null }): ReactElement {
   const question = useOpenQuestion();
   return (
     <Modal
@@ -104,15 +108,17 @@ function Dialog({ progress }: { progress: EditProgress | null }): ReactElement {
       </View>
     </Modal>
   );
-}
+});
 
 function SessionDialogs(): ReactElement {
   const progress = useEditsState((state) => state.progress);
+  // Drawn between the edit's requests, so that it holds none of them up. It closes at once.
+  const drawn = useDeferredValue(progress);
   const isUploading = [...useUploads().values()].some(isUnderWay);
   return (
     <>
       {(progress !== null || isUploading) && <StayAwake />}
-      <Dialog progress={progress} />
+      <Dialog progress={progress && drawn} />
     </>
   );
 }

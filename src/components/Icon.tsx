@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
-import { usePalette } from '@/hooks/usePalette';
-import type { TextColor } from './Text';
+import type { ReactElement } from 'react';
+import { Text } from 'react-native';
+import { TEXT_COLORS, type TextColor } from './Text';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;
@@ -11,7 +11,17 @@ interface Props {
   size?: number;
 }
 
-/** Decoration only: whatever holds it carries the words. */
-export function Icon({ name, color = 'ink', size = 20 }: Props): ReactElement {
-  return <Ionicons name={name} size={size} color={usePalette()[color]} aria-hidden />;
-}
+/**
+ * Decoration only: whatever holds it carries the words. A bare glyph, because the font is loaded
+ * at launch and `<Ionicons>` would look for it again for every icon.
+ */
+export const Icon = ({ name, color = 'ink', size = 20 }: Props): ReactElement => (
+  <Text
+    aria-hidden
+    allowFontScaling={false}
+    className={`font-icon web:select-none ${TEXT_COLORS[color]}`}
+    style={{ fontSize: size }}
+  >
+    {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+  </Text>
+);

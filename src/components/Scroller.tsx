@@ -44,6 +44,8 @@ const LIST_PADDING = { paddingHorizontal: 12, paddingTop: 4, paddingBottom: 16 }
 const VIEWABILITY = { minimumViewTime: 50 };
 /** By default the list draws and measures its first screen two rows at a time. */
 const ONE_SCREEN_AT_ONCE = { initialDrawBatchSize: 7 };
+/** The phones' default. In a browser it is twice that, which is two screens drawn unseen. */
+const DRAW_DISTANCE = 250;
 const FROM_THE_TOP = { disabled: true };
 
 type ListProps<T> = FlashListProps<T> & { refresh: Refresh; ref?: Ref<FlashListRef<T>> };
@@ -55,6 +57,7 @@ export function List<T>({ refresh, ...list }: ListProps<T>): ReactElement {
       refreshControl={usePull(refresh)}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={LIST_PADDING}
+      drawDistance={DRAW_DISTANCE}
       overrideProps={ONE_SCREEN_AT_ONCE}
       viewabilityConfig={VIEWABILITY}
       maintainVisibleContentPosition={FROM_THE_TOP}

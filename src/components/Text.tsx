@@ -24,7 +24,7 @@ const WEB_CAPS: Record<keyof typeof VARIANTS, string> = {
   caption: 'web:text-[min(0.75rem,16px)] web:leading-snug',
 };
 
-const COLORS = {
+export const TEXT_COLORS = {
   ink: 'text-ink',
   quiet: 'text-quiet',
   onFill: 'text-onFill',
@@ -34,7 +34,7 @@ const COLORS = {
   bad: 'text-bad',
 };
 
-export type TextColor = keyof typeof COLORS;
+export type TextColor = keyof typeof TEXT_COLORS;
 
 const IsInBar = createContext(false);
 
@@ -59,7 +59,7 @@ export function Text({
     <NativeText
       {...props}
       maxFontSizeMultiplier={isInBar ? MAX_BAR_SCALE : undefined}
-      className={`max-w-full ${VARIANTS[variant]} ${COLORS[color]} ${isInBar ? WEB_CAPS[variant] : ''} ${className}`}
+      className={`max-w-full ${VARIANTS[variant]} ${TEXT_COLORS[color]} ${isInBar ? WEB_CAPS[variant] : ''} ${className}`}
     />
   );
 }

@@ -17,11 +17,19 @@ const CONFIG: ToastConfig = {
     ),
 };
 
+/** A slide is driven by JavaScript, which is busy just then with the screen behind the message. */
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
+
 /** Under the header, and open to taps, so that Back is never covered. */
 export function Toasts(): ReactElement {
   return (
     <View pointerEvents="none" className="absolute inset-0">
-      <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 60} swipeable={false} />
+      <Toast
+        config={CONFIG}
+        animationConfig={AT_ONCE}
+        topOffset={useSafeAreaInsets().top + 60}
+        swipeable={false}
+      />
     </View>
   );
 }

@@ -50,6 +50,7 @@ export const BULBS = ['#ef4444', '#d97706', '#059669', '#3b82f6', '#8b5cf6', '#e
 export const FONTS = {
   body: 'Montserrat_400Regular',
   title: 'Montserrat_600SemiBold',
+  icon: 'ionicons',
 };
 
 export const ACCENT_GRADIENT = {

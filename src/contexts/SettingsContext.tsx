@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 import { activeProfile, SettingsStore } from '@/services/device/SettingsStore';
 import { loadSettings, type Settings } from '@/services/device/storage';
 import type { ConnectionProfile } from '@/types/connection';
+import { formatAddress } from '@/utils/failure';
 import { useRequired } from './requiredContext';
 
 const SettingsContext = createContext<SettingsStore | null>(null);
@@ -29,3 +30,10 @@ export const useSettings = (): Settings => useStore(useSettingsStore().store);
 
 export const useActiveProfile = (): ConnectionProfile | undefined =>
   useStore(useSettingsStore().store, activeProfile);
+
+/** Unlike the profile, it does not change each time a connection is noted. */
+export const useActiveAddress = (): string | null =>
+  useStore(useSettingsStore().store, (settings) => {
+    const profile = activeProfile(settings);
+    return profile ? formatAddress(profile) : null;
+  });

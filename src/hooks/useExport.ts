@@ -13,7 +13,7 @@ interface Export {
 export function useExport(controller: Controller): Export {
   const { cache } = useSession();
   const sheet = (): ReturnType<typeof wiringSheet> =>
-    wiringSheet(controller, portsOf(cache.store.getState().show, controller), new Date());
+    wiringSheet(controller, portsOf(cache.drawable.show, controller), new Date());
   return {
     share() {
       const { fileName, csv } = sheet();

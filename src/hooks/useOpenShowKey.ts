@@ -1,13 +1,12 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useSessionIfAny } from '@/contexts/SessionContext';
-import { useActiveProfile } from '@/contexts/SettingsContext';
-import { formatAddress } from '@/utils/failure';
+import { useActiveAddress } from '@/contexts/SettingsContext';
 import { toast } from './toast';
 
 /** Changes with the desktop and with the show that it has open. Null without a connection. */
 export function useOpenShowKey(): string | null {
   const session = useSessionIfAny();
-  const profile = useActiveProfile();
+  const address = useActiveAddress();
   const subscribe = useCallback(
     (onChange: () => void) =>
       session?.link.subscribe(({ showNumber }, before) => {
@@ -18,5 +17,5 @@ export function useOpenShowKey(): string | null {
     [session],
   );
   const showNumber = useSyncExternalStore(subscribe, () => session?.link.getState().showNumber);
-  return profile ? `${formatAddress(profile)} ${showNumber}` : null;
+  return address && `${address} ${showNumber}`;
 }

@@ -1,10 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useConfirm } from '@/contexts/ConfirmContext';
 import { useSession } from '@/contexts/SessionContext';
 import { useRoutes } from '@/navigation/routes';
 import { type Account, describeOutcome } from '@/services/operations/describeOutcome';
-import type { ItemKind, Snapshot } from '@/services/session/snapshot';
+import { itemsOf, portMapItems } from '@/services/session/ShowLoader';
+import type { Item, Snapshot } from '@/services/session/snapshot';
 import { controllersOf, namesOnPorts, whyUnsafe } from '@/services/wiring/plan';
 import { type PortPreview, previewPlan } from '@/services/wiring/preview';
 import type { Plan } from '@/types/edit';
@@ -35,6 +35,16 @@ interface Request {
 const resultOf = (show: Show, plan: Plan): string =>
   JSON.stringify([previewPlan(show, plan), plan.loss]);
 
+/** An animation frame runs just before a paint, so a timer set there runs just after it. */
+function afterPaint(action: () => void): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const frame = requestAnimationFrame(() => (timer = setTimeout(action)));
+  return () => {
+    cancelAnimationFrame(frame);
+    clearTimeout(timer);
+  };
+}
+
 /** Shows what a plan will do, and saves it only while that is still what it will do. */
 export function usePlanSaving({ snapshot, picks, planFor, subject }: Request): PlanSaving {
   const { edits } = useSession();
@@ -52,33 +62,34 @@ export function usePlanSaving({ snapshot, picks, planFor, subject }: Request): P
 
   const { show, failures } = snapshot;
   const plan = useMemo(() => planFor(show), [planFor, show]);
-  const needed: [ItemKind, string][] = plan
-    ? [
-        ...controllersOf(plan).map((name): [ItemKind, string] => ['portMap', name]),
-        ...namesOnPorts(show, plan.ports).map((name): [ItemKind, string] => ['model', name]),
-      ]
-    : [];
+  const isUnread = ([kind, name]: Item): boolean =>
+    !(kind === 'model' ? show.models : show.portMaps).has(name) && !failures[kind].has(name);
+  const needed = [
+    ...itemsOf('portMap', plan ? controllersOf(plan) : []),
+    ...itemsOf('model', plan ? namesOnPorts(show, plan.ports) : []),
+    // Only port maps say which controller a hand-set model is on, so the result waits for them all.
+    ...portMapItems(show.controllers).filter(isUnread),
+  ];
   useItems(needed);
-  // Only port maps say which controller a hand-set model is on, so the result waits for them all.
-  const portMaps = show.controllers.map(({ name }): [ItemKind, string] => ['portMap', name]);
-  const isRead =
-    snapshot.hasModelNames &&
-    [...needed, ...portMaps].every(
-      ([kind, name]) =>
-        (kind === 'model' ? show.models : show.portMaps).has(name) || failures[kind].has(name),
-    );
+  const isRead = snapshot.hasModelNames && !needed.some(isUnread);
   const preview = useMemo(
     () => (plan && isRead ? previewPlan(show, plan) : null),
     [show, plan, isRead],
   );
   if (plan && preview && seen?.picks !== picks) setSeen({ picks, result: resultOf(show, plan) });
 
-  usePreventRemove(isSaving, () => undefined);
+  // Not usePreventRemove, which redraws the navigator. The dialog already covers iOS's back swipe.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', (event) => {
+        if (edits.store.getState().progress) event.preventDefault();
+      }),
+    [navigation, edits],
+  );
   useEffect(() => {
     if (!isDone || isSaving) return;
     // The good news is painted before the screen behind this one is drawn again.
-    const frame = requestAnimationFrame(() => startTransition(navigation.goBack));
-    return () => cancelAnimationFrame(frame);
+    return afterPaint(navigation.goBack);
   }, [isDone, isSaving, navigation]);
 
   const resumable = last?.isUnfinished && last.picks === picks ? unfinished?.edit.plan : undefined;

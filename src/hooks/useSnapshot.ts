@@ -5,14 +5,14 @@ import type { Snapshot } from '@/services/session/snapshot';
 
 /** The show as read so far. A screen that is out of view stops following it, and costs nothing. */
 export function useSnapshot(): Snapshot {
-  const { store } = useSession().cache;
-  const [snapshot, setSnapshot] = useState(store.getState);
+  const { cache } = useSession();
+  const [snapshot, setSnapshot] = useState(() => cache.drawable);
   useFocusEffect(
     useCallback(() => {
-      setSnapshot(store.getState());
+      setSnapshot(cache.drawable);
       // Drawn in slices, so that taps and replies are handled meanwhile.
-      return store.subscribe((next) => startTransition(() => setSnapshot(next)));
-    }, [store]),
+      return cache.store.subscribe((next) => startTransition(() => setSnapshot(next)));
+    }, [cache]),
   );
   return snapshot;
 }

@@ -1,16 +1,14 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSession } from '@/contexts/SessionContext';
+import { FIRST_ROWS } from '@/services/session/ShowLoader';
 import type { Item } from '@/services/session/snapshot';
-import { FIRST_ROWS, JUST_READ_MS } from '@/services/session/visits';
 
-/** Reads items ahead of everything else, on each visit and whenever they are other ones. */
+/** Reads items ahead of everything else, on each visit and pull, and whenever they are other ones. */
 export function useItems(items: Item[]): void {
   const { loader } = useSession();
   const wanted = JSON.stringify(items);
-  useFocusEffect(
-    useCallback(() => void loader.loadVisible(JSON.parse(wanted), JUST_READ_MS), [loader, wanted]),
-  );
+  useFocusEffect(useCallback(() => loader.keepInView(JSON.parse(wanted)), [loader, wanted]));
 }
 
 type OnViewable = (info: { viewableItems: { index: number | null }[] }) => void;

@@ -18,9 +18,11 @@ export function useVisit(
   useFocusEffect(useCallback(() => void read(session, name), [read, session, name]));
   const refresh = useCallback(() => {
     setIsRefreshing(true);
-    void Promise.all([read(session, name), session.refresh()]).finally(() =>
-      setIsRefreshing(false),
-    );
+    void Promise.all([
+      read(session, name),
+      session.refresh(),
+      session.loader.reloadInView(),
+    ]).finally(() => setIsRefreshing(false));
   }, [read, session, name]);
   return { isRefreshing, refresh };
 }

@@ -61,7 +61,9 @@ export function ControllerListScreen(): ReactElement {
         ListHeaderComponent={<ShowNotices unreadable={show.unreadable} />}
         ListEmptyComponent={isTooOld ? null : empty}
       />
-      <LoadProgress snapshot={snapshot} caveat="More problems may turn up." />
+      {hasControllers && !snapshot.isComplete && (
+        <LoadProgress caveat="More problems may turn up." />
+      )}
     </Screen>
   );
 }

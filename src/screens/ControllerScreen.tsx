@@ -12,9 +12,11 @@ import { BarText } from '@/components/Text';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useSupport } from '@/hooks/useLink';
 import { useSnapshot } from '@/hooks/useSnapshot';
+import { useItems } from '@/hooks/useVisibleItems';
 import { useVisit } from '@/hooks/useVisit';
 import type { ScreenProps } from '@/navigation/routes';
 import { problemsOf } from '@/services/session/problems';
+import { itemsOf, namesOnController } from '@/services/session/ShowLoader';
 import { visitController } from '@/services/session/visits';
 import { findController } from '@/services/wiring/channels';
 import { problemsOnPort } from '@/services/wiring/checks';
@@ -57,6 +59,7 @@ export function ControllerScreen({ navigation, route }: ScreenProps<'Controller'
   const [folded, setFolded] = useState<PortKind[]>([]);
   const { show, failures, hasControllers } = snapshot;
   const controller = findController(show, name);
+  useItems(itemsOf('model', namesOnController(show, name)));
   const rows = useMemo(
     () => (controller ? rowsOf(portsOf(show, controller), folded) : []),
     [show, controller, folded],

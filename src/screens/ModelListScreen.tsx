@@ -121,10 +121,9 @@ export function ModelListScreen(): ReactElement {
         ListHeaderComponent={<ShowNotices unreadable={show.unreadable} />}
         ListEmptyComponent={isTooOld ? null : empty}
       />
-      <LoadProgress
-        snapshot={snapshot}
-        caveat={isPartial ? 'This result is still incomplete.' : undefined}
-      />
+      {!snapshot.isComplete && (
+        <LoadProgress caveat={isPartial ? 'This result is still incomplete.' : undefined} />
+      )}
       {isFiltering && (
         <FilterSheet
           show={show}

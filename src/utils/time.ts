@@ -5,8 +5,9 @@ export const sleep = (ms: number): Promise<void> =>
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
-export const formatClock = (time: number): string =>
-  new Date(time).toLocaleTimeString([], { hour: 'numeric', minute: '2-digit' });
+const CLOCK = new Intl.DateTimeFormat([], { hour: 'numeric', minute: '2-digit' });
+
+export const formatClock = (time: number): string => CLOCK.format(time);
 
 /** The phone's own date: at night, UTC is often a day off. */
 export const formatDate = (date: Date): string =>

@@ -1,24 +1,21 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Snapshot } from '@/services/session/snapshot';
+import { useLinkProblem, useSupport } from '@/hooks/useLink';
+import { useLoadProgress } from '@/hooks/useLoadProgress';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 
-interface Props {
-  snapshot: Snapshot;
-  /** What is not final until the whole show is read. */
-  caveat?: string;
-}
-
-export function LoadProgress({
-  snapshot: { isComplete, hasModelNames, loaded, total },
-  caveat = '',
-}: Props): ReactElement | null {
-  if (isComplete || !hasModelNames) return null;
+/** `caveat` says what is not final until the whole show is read. */
+export function LoadProgress({ caveat = '' }: { caveat?: string }): ReactElement | null {
+  const { loaded, total, done } = useLoadProgress(useIsFocused());
+  const hasStalled = useLinkProblem() !== null && total === null;
+  if (useSupport() === 'none' || hasStalled) return null;
+  const count = total === null ? 'Reading the show.' : `Read ${loaded} of ${total}.`;
   return (
     <View testID="load-progress" className="gap-1 px-3 py-1.5">
-      <Text variant="caption" color="quiet">{`Read ${loaded} of ${total}. ${caveat}`}</Text>
-      <ProgressBar label="Reading the show" done={loaded / (total || 1)} />
+      <Text variant="caption" color="quiet">{`${count} ${caveat}`}</Text>
+      <ProgressBar label="Reading the show" done={done} />
     </View>
   );
 }

@@ -42,6 +42,7 @@ interface Surroundings {
   loader: ShowLoader;
   isUploading: () => boolean;
   refresh: () => void;
+  loadBehind: () => void;
 }
 
 /** Runs one edit at a time, and remembers what is left to do afterwards. */
@@ -62,7 +63,9 @@ export class Edits {
         error,
       }));
       if (outcome.kind === 'done' && isUndo) this.store.setState({ undoable: null });
-      this.around.refresh();
+      // A verified edit has just read all that is on screen.
+      if (outcome.kind === 'done') this.around.loadBehind();
+      else this.around.refresh();
       return outcome;
     });
   }

@@ -12,8 +12,8 @@ import { isItem, type Item, type PartKind } from './snapshot';
 import { Uploads } from './Uploads';
 
 const HEARTBEAT_MS = 4000;
-/** Gathers the several reasons for a new pass that one refresh can bring. */
-const BACKGROUND_DELAY_MS = 50;
+/** Gathers the several reasons for a new pass that one refresh can bring, and lets a screen draw. */
+const BACKGROUND_DELAY_MS = 100;
 
 export interface LinkState {
   /** Why the desktop cannot be read at the moment. */
@@ -89,6 +89,7 @@ export class Session {
       loader: this.loader,
       isUploading: () => this.uploads.isBusy,
       refresh: () => void this.refresh(),
+      loadBehind: () => this.loadBehind(Date.now()),
     });
   }
 

@@ -2,10 +2,10 @@ import { type Query, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 import type { DesktopReader, Priority, ReadOptions } from '@/services/xlights/DesktopClient';
 import type { Show } from '@/types/show';
-import { type Item, type Parts, type PartKind, type Snapshot, SnapshotBuilder } from './snapshot';
+import { type Parts, type PartKind, type Snapshot, SnapshotBuilder } from './snapshot';
 
 /** How long a reply may wait for others, so that a burst of them is drawn once. */
-const DRAW_DELAY_MS: Record<Priority, number> = { tapped: 0, visible: 150, background: 1200 };
+const DRAW_DELAY_MS: Record<Priority, number> = { tapped: 0, visible: 150, background: 4000 };
 
 /** Keys are two strings, and the default hash is too slow for thousands of them. */
 const hashOf = (key: QueryKey): string => key.join(' ');
@@ -51,7 +51,7 @@ export class ShowCache {
     this.queries.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated') return;
       const { queryKey, state } = event.query as Query;
-      const [kind, name] = queryKey as Item;
+      const [kind, name] = queryKey as [PartKind, string];
       if (event.action.type === 'success') {
         const data = state.data as Parts[PartKind];
         const previous = this.builder.put(kind, name, data);
@@ -65,6 +65,11 @@ export class ShowCache {
   /** Everything read so far, including what is not drawn yet. */
   get current(): Snapshot {
     return this.builder.build();
+  }
+
+  /** The newest snapshot that is fit to draw, whether it has been published or not. */
+  get drawable(): Snapshot {
+    return this.holds === 0 ? this.current : this.store.getState();
   }
 
   /** Reads a part unless it is younger than `maxAgeMs`. Two reads of one part share a request. */
@@ -120,7 +125,8 @@ export class ShowCache {
     adoptEach('portMap', show.portMaps, known.portMaps);
     adoptEach('model', show.models, known.models);
     adoptEach('group', show.groups, known.groups);
-    this.publish();
+    // The edit's outcome is drawn first.
+    this.publishWithin(DRAW_DELAY_MS.visible);
   }
 
   forget(kind: PartKind, name: string): void {
@@ -139,7 +145,7 @@ export class ShowCache {
   publish(): void {
     if (this.draw) clearTimeout(this.draw.timer);
     this.draw = null;
-    if (this.holds === 0) this.store.setState(this.builder.build(), true);
+    this.store.setState(this.drawable, true);
   }
 
   /** Abandons every read, and forgets the show. */

@@ -6,6 +6,7 @@ import type { Priority } from '@/services/xlights/DesktopClient';
 import type { Controller, Show } from '@/types/show';
 import { unique } from '@/utils/collections';
 import { failureOf } from '@/utils/failure';
+import { inNaturalOrder } from '@/utils/text';
 import { sleep } from '@/utils/time';
 import type { ShowCache } from './ShowCache';
 import type { Item } from './snapshot';
@@ -15,14 +16,23 @@ const BACKGROUND_READERS = MAX_REQUESTS_IN_FLIGHT + 2;
 /** About a screenful, so that rows scrolled past cost little. */
 const VISIBLE_READERS = 16;
 
+/** A model that was read this recently is not read again for the next screen. */
+const JUST_READ_MS = 3000;
+
 /** Handling replies costs the phone time too, so the background waits while a screen fills. */
 const GIVE_WAY_MS = 200;
 
-const itemsOf = (kind: Item[0], names: readonly string[]): Item[] =>
+/** A phone's screenful, asked for before a list has measured itself. */
+export const FIRST_ROWS = 8;
+
+export const itemsOf = (kind: Item[0], names: readonly string[]): Item[] =>
   names.map((name) => [kind, name]);
 
-const portMapItems = (controllers: readonly Controller[]): Item[] =>
+export const portMapItems = (controllers: readonly Controller[]): Item[] =>
   controllers.map(({ name }) => ['portMap', name]);
+
+export const firstRows = (modelNames: readonly string[]): Item[] =>
+  itemsOf('model', inNaturalOrder(modelNames).slice(0, FIRST_ROWS));
 
 export const namesOnController = (show: Show, controller: string): string[] =>
   unique([
@@ -37,14 +47,28 @@ const unlistedNames = (show: Show): string[] =>
 export class ShowLoader {
   private readonly cache: ShowCache;
   private readonly visible = new PQueue({ concurrency: VISIBLE_READERS });
+  private inView: Item[] = [];
   private pass: { since: number } | null = null;
 
   constructor(cache: ShowCache) {
     this.cache = cache;
   }
 
+  /** Reads what a screen shows, now and on each pull, until the returned function is called. */
+  keepInView(items: Item[]): () => void {
+    this.inView = items;
+    void this.loadVisible(items);
+    return () => {
+      if (this.inView === items) this.inView = [];
+    };
+  }
+
+  reloadInView(): Promise<void> {
+    return this.loadVisible(this.inView, 0);
+  }
+
   /** Reads what is on screen, dropping whatever an earlier screen still waited for. */
-  async loadVisible(items: Item[], maxAgeMs: number): Promise<void> {
+  async loadVisible(items: Item[], maxAgeMs = JUST_READ_MS): Promise<void> {
     this.visible.clear();
     for (const item of items) {
       // A failure reaches the screen through the cache.
@@ -69,34 +93,23 @@ export class ShowLoader {
   async loadAll(since: number, isWanted = (): boolean => true): Promise<void> {
     const { cache } = this;
     const age = (): number => Date.now() - since;
-    // Oldest first, so that a link that keeps failing still gets through the whole show.
-    const readInTurn = async (items: Item[]): Promise<void> => {
-      const waiting = items
-        .map((item) => ({ item, readAt: cache.readAt(...item) }))
-        .filter(({ readAt }) => readAt === 0 || readAt < since)
-        .sort((a, b) => a.readAt - b.readAt)
-        .reverse();
-      const reader = async (): Promise<void> => {
-        for (let next = waiting.pop(); next && isWanted(); next = waiting.pop()) {
-          while (cache.quietForMs < GIVE_WAY_MS) await sleep(GIVE_WAY_MS - cache.quietForMs);
-          if (isWanted()) await this.readItem(next.item, 'background', age());
-        }
-      };
-      await Promise.all(Array.from({ length: BACKGROUND_READERS }, reader)).finally(() =>
-        waiting.splice(0),
-      );
-    };
-
     try {
-      const [{ controllers }, modelNames, groupNames] = await Promise.all([
+      await Promise.all([
         cache.read('controllers', '', 'background', age()),
         cache.read('modelNames', '', 'background', age()),
         cache.read('groupNames', '', 'background', age()),
       ]);
-      await readInTurn(portMapItems(controllers));
-      // Models that no port map lists come first: any that xLights left out are among them.
-      const models = unique([...unlistedNames(cache.current.show), ...modelNames]);
-      await readInTurn([...itemsOf('model', models), ...itemsOf('group', groupNames)]);
+      const waiting = this.olderThan(since);
+      const reader = async (): Promise<void> => {
+        for (const item of waiting) {
+          while (cache.quietForMs < GIVE_WAY_MS) await sleep(GIVE_WAY_MS - cache.quietForMs);
+          if (!isWanted()) return;
+          await this.readItem(item, 'background', age());
+        }
+      };
+      const readers = Array.from({ length: BACKGROUND_READERS }, reader);
+      // One failed reader stops the others.
+      await Promise.all(readers).finally(() => waiting.return());
     } finally {
       cache.publish();
     }
@@ -115,7 +128,10 @@ export class ShowLoader {
     const { cache } = this;
     const readKnown = (items: Item[]): Promise<unknown> =>
       Promise.all(items.map((item) => this.readItem(item, 'visible', Infinity)));
-    await readKnown([['modelNames', ''], ...portMapItems(cache.current.show.controllers)]);
+    await Promise.all([
+      cache.read('modelNames', '', 'visible', Infinity),
+      readKnown(portMapItems(cache.current.show.controllers)),
+    ]);
     const { show } = cache.current;
     await readKnown(
       itemsOf('model', [
@@ -128,6 +144,24 @@ export class ShowLoader {
   stop(): void {
     this.pass = null;
     this.visible.clear();
+  }
+
+  /** What is left to read, in order. Each batch is worked out only when its turn comes. */
+  private *olderThan(since: number): Generator<Item, void> {
+    const { cache } = this;
+    // Oldest first, so that a link that keeps failing still gets through the whole show.
+    const due = (items: Item[]): Item[] =>
+      items
+        .map((item) => ({ item, readAt: cache.readAt(...item) }))
+        .filter(({ readAt }) => readAt === 0 || readAt < since)
+        .sort((a, b) => a.readAt - b.readAt)
+        .map(({ item }) => item);
+    const { controllers, modelNames, groupNames } = cache.current.show;
+    // The top of the Models list is one tap away.
+    yield* due([...portMapItems(controllers), ...firstRows(modelNames)]);
+    // Models that no port map lists come next: any that xLights left out are among them.
+    const models = unique([...unlistedNames(cache.current.show), ...modelNames]);
+    yield* due([...itemsOf('model', models), ...itemsOf('group', groupNames)]);
   }
 
   private async readItem([kind, name]: Item, priority: Priority, maxAgeMs: number): Promise<void> {

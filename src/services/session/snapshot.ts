@@ -14,7 +14,7 @@ export interface Parts {
 
 export type PartKind = keyof Parts;
 export type ItemKind = 'portMap' | 'model' | 'group';
-export type Item = [kind: PartKind, name: string];
+export type Item = [kind: ItemKind, name: string];
 
 const ITEM_WORDS: Record<ItemKind, string> = {
   portMap: 'the ports of',

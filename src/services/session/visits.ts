@@ -1,43 +1,33 @@
 import { controllerOf, findController } from '@/services/wiring/channels';
-import { inNaturalOrder } from '@/utils/text';
+import { sleep } from '@/utils/time';
 import type { Session } from './Session';
-import { namesOnController } from './ShowLoader';
-import type { Item } from './snapshot';
+import { firstRows } from './ShowLoader';
 
 // What each screen reads when it comes into view, the part that it draws first leading.
 
-/** A model that was read this recently is not read again for the next screen. */
-export const JUST_READ_MS = 3000;
-
-/** A phone's screenful, asked for before a list has measured itself. */
-export const FIRST_ROWS = 8;
+/** How long names wait for their rows. Drawing both at once is faster, and does not flicker. */
+const FIRST_ROWS_PATIENCE_MS = 300;
 
 const FRESH_FOR_EDIT_MS = 60_000;
-
-const modelItem = (name: string): Item => ['model', name];
 
 export const visitControllers = (session: Session): Promise<void> =>
   session.visit([session.cache.read('controllers')]);
 
 export async function visitController(session: Session, name: string): Promise<void> {
-  const { cache, loader } = session;
+  const { cache } = session;
   if (!findController(cache.current.show, name)) return visitControllers(session);
   await session.visit([cache.read('portMap', name), cache.read('controllers')]);
-  void loader.loadVisible(namesOnController(cache.current.show, name).map(modelItem), JUST_READ_MS);
 }
 
 export async function visitModels(session: Session): Promise<void> {
   const { cache, loader } = session;
-  const isFirstVisit = cache.current.show.models.size === 0;
-  const names = cache.read('modelNames').then((all) => {
-    // The first rows are on their way while their names are being drawn.
-    if (isFirstVisit)
-      void loader.loadVisible(
-        inNaturalOrder(all).slice(0, FIRST_ROWS).map(modelItem),
-        JUST_READ_MS,
-      );
+  const isFirstVisit = !cache.current.hasModelNames;
+  const withFirstRows = cache.read('modelNames').then((names) => {
+    if (!isFirstVisit) return;
+    const rows = loader.loadVisible(firstRows(names));
+    void cache.holdWhile(Promise.race([rows, sleep(FIRST_ROWS_PATIENCE_MS)]));
   });
-  await session.visit([names, cache.read('groupNames', '', 'visible')]);
+  await session.visit([withFirstRows, cache.read('groupNames', '', 'visible')]);
 }
 
 export async function visitModel(session: Session, name: string): Promise<void> {
