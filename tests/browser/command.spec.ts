@@ -20,7 +20,9 @@ test('the command serves the app, which suggests its host and moves a model', as
       status: 1,
       stderr: 'That port is in use. Pick another with --port.\n',
     });
+    const script = page.waitForResponse(/\.js$/);
     await page.goto(`http://${HOST}:49915/`);
+    expect((await script).headers()['content-encoding']).toBe('gzip');
     await expect(app.field('Host')).toHaveValue(HOST);
     await app.connect(await start('yard', { host: HOST }));
     await moveModel(app, 'Tree Star', { Port: 'Pixel port 2' });

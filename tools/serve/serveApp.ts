@@ -12,6 +12,7 @@ export interface AppServer {
 export async function serveApp(folder: string, host: string, port: number): Promise<AppServer> {
   const files = sirv(folder, {
     etag: true,
+    gzip: true,
     setHeaders(response, pathname) {
       // Only the page's own name stays the same from one release to the next.
       const isHashed = /[.-][0-9a-f]{32}[.@]/.test(pathname);
