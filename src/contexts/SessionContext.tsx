@@ -11,7 +11,7 @@ import { AppState } from 'react-native';
 import { Session } from '@/services/session/Session';
 import { createHttpClient } from '@/services/xlights/httpClient';
 import type { Address } from '@/types/connection';
-import { formatAddress } from '@/utils/failure';
+import { formatAddress } from '@/utils/address';
 import { useNetwork } from './NetworkContext';
 import { useRequired } from './requiredContext';
 import { useActiveProfile, useSettingsStore } from './SettingsContext';

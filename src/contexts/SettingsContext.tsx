@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 import { activeProfile, SettingsStore } from '@/services/device/SettingsStore';
 import { loadSettings, type Settings } from '@/services/device/storage';
 import type { ConnectionProfile } from '@/types/connection';
-import { formatAddress } from '@/utils/failure';
+import { formatAddress } from '@/utils/address';
 import { useRequired } from './requiredContext';
 
 const SettingsContext = createContext<SettingsStore | null>(null);

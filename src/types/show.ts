@@ -101,6 +101,10 @@ export interface DesktopStatus {
   folder: string | null;
 }
 
+/** What takes one request each. */
+export const ITEM_KINDS = ['portMap', 'model', 'group'] as const;
+export type ItemKind = (typeof ITEM_KINDS)[number];
+
 /** What has been read of a show so far. Never changed in place. */
 export interface Show {
   folder: string | null;

@@ -1,11 +1,14 @@
 import { z } from 'zod';
 import { MAX_LABEL_LENGTH, TIMEOUT_SECONDS } from '@/constants/limits';
+import type { Address } from '@/types/connection';
 import { parseWholeNumber } from './text';
 
 export type ParsedHost = { host: string; port: number | null } | { error: string };
 
 const PORT_ERROR = 'The port must be a whole number from 1 to 65535.';
 const HOST_LABEL = /^[a-z0-9_]([a-z0-9_-]{0,61}[a-z0-9_])?$/;
+
+export const formatAddress = ({ host, port }: Address): string => `${host}:${port}`;
 
 function parsePort(text: string): number | null {
   const port = parseWholeNumber(text);

@@ -19,6 +19,10 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K | null):
   return groups;
 }
 
+/** The first item of each key. */
+export const uniqueBy = <T, K>(items: Iterable<T>, keyOf: (item: T) => K): T[] =>
+  [...groupBy(items, keyOf).values()].flatMap((same) => same.slice(0, 1));
+
 /** Computes once for each immutable input, and lets go of the result with the input. */
 export function memoize<K extends object, V>(compute: (input: K) => V): (input: K) => V {
   const results = new WeakMap<K, V>();

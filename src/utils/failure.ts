@@ -1,8 +1,12 @@
 import { MAX_MODELS, MAX_REPLY_MEGABYTES } from '@/constants/limits';
-import type { Address, Failure } from '@/types/connection';
+import type { Failure } from '@/types/connection';
+import type { ItemKind } from '@/types/show';
+import { formatAddress } from './address';
 import { describeOldVersion } from './version';
 
-export const formatAddress = ({ host, port }: Address): string => `${host}:${port}`;
+/** For use inside a sentence: `model Arch 1`. */
+export const itemName = (kind: ItemKind, name: string): string =>
+  `${kind === 'portMap' ? 'the ports of' : kind} ${name}`;
 
 function describeFailure(failure: Failure): string {
   switch (failure.kind) {

@@ -9,6 +9,7 @@ const VIEWS = {
     colorScheme: 'light',
     textSize: '200%',
   },
+  'phone, light': { viewport: { width: 390, height: 844 }, colorScheme: 'light', textSize: '100%' },
   'phone, dark': { viewport: { width: 390, height: 844 }, colorScheme: 'dark', textSize: '100%' },
   'tablet, light': {
     viewport: { width: 820, height: 1180 },

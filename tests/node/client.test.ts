@@ -1,9 +1,12 @@
-import { once } from 'node:events';
+import { once, setMaxListeners } from 'node:events';
 import { createServer } from 'node:http';
 import { scanHosts, testAddress } from '@/services/xlights/scan';
 import { oneTo } from '@/utils/collections';
 import { loadRecording, startStandIn } from '../../tools/stand-in';
 import { openDesktop } from './support/desktop';
+
+// A scan has 60 probes listening to one signal, which Node would take for a leak.
+setMaxListeners(100);
 
 async function withServer(handler, check) {
   const server = createServer(handler).listen(0, '127.0.0.1');

@@ -120,6 +120,19 @@ it.each([
   expect(planFor(show, name, picks).refusal.message).toMatch(message);
 });
 
+it.each([
+  ['Arch 2', { port: 3 }, []],
+  [
+    'Arch 2',
+    { protocol: 'apa102' },
+    [/^This port will mix (apa102 and ws2811|ws2811 and apa102),/i],
+  ],
+  ['Arch 2', { remote: 'A' }, [/^This port will mix models with and without a smart remote/]],
+])('warns of what %s with %j would mix on a port', (name, picks, warnings) => {
+  const ports = previewPlan(show, planFor(show, name, picks).plan);
+  expect(ports.flatMap((port) => port.warnings)).toEqual(warnings.map(expect.stringMatching));
+});
+
 it('refuses to join a broken chain, but lets a model leave one', async () => {
   const awkward = await (await openDesktop('awkward')).truth();
   expect(planFor(awkward, 'Größe', { port: 7 }).refusal.message).toMatch(/broken. Repair it first/);

@@ -3,7 +3,9 @@ import { Session } from '@/services/session/Session';
 import { failureFor } from '@/services/session/snapshot';
 import { visitController, visitModel } from '@/services/session/visits';
 import { reversed } from '@/services/wiring/plan';
+import { inNaturalOrder } from '@/utils/text';
 import { loadRecording } from '../../tools/stand-in';
+import { modelUrl } from '../../tools/stand-in/urls';
 import { cable, controllerNamed, openDesktop, planFor, until } from './support/desktop';
 
 const started = [];
@@ -60,6 +62,26 @@ describe('reading', () => {
       expect(seen).toEqual([]);
     },
   );
+
+  it('reads the top of the Models list ahead of the other models', async () => {
+    const { standIn } = await openSession('usual');
+    const models = standIn.requests.filter((url) => url.startsWith('/getModel?'));
+    const top = inNaturalOrder(JSON.parse(standIn.read('/getModels?groups=false'))).slice(0, 8);
+    expect(models.slice(0, 12)).toEqual(expect.arrayContaining(top.map(modelUrl)));
+  });
+
+  it('reads the rows in view again on a pull, and not once they have left the screen', async () => {
+    const { session, standIn } = await openSession();
+    const leave = session.loader.keepInView([['model', 'Wreath']]);
+    await session.loader.loadVisible([]);
+    standIn.requests.length = 0;
+    await session.loader.reloadInView();
+    leave();
+    await session.loader.reloadInView();
+    expect(standIn.requests.filter((url) => url.startsWith('/getModel'))).toEqual([
+      modelUrl('Wreath'),
+    ]);
+  });
 
   it('forgets the show, its marks and its undo when the desktop opens another', async () => {
     const { session, standIn, snapshot, move } = await openSession();

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { useSettingsStore } from '@/contexts/SettingsContext';
 import { toastFailure } from '@/hooks/toast';
 import type { ConnectionProfile } from '@/types/connection';
-import { formatAddress } from '@/utils/failure';
+import { formatAddress } from '@/utils/address';
 import { dotted } from '@/utils/text';
 import { Icon } from '../Icon';
 import { Text } from '../Text';

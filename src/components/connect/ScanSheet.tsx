@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useScan } from '@/hooks/useScan';
 import type { FoundDesktop } from '@/types/connection';
-import { formatAddress } from '@/utils/failure';
+import { formatAddress } from '@/utils/address';
 import { dotted } from '@/utils/text';
 import { Button } from '../Button';
 import { LinkRow } from '../LinkRow';

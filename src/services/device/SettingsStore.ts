@@ -1,8 +1,7 @@
 import PQueue from 'p-queue';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ConnectionProfile } from '@/types/connection';
-import type { ConnectionDetails } from '@/utils/address';
-import { formatAddress } from '@/utils/failure';
+import { type ConnectionDetails, formatAddress } from '@/utils/address';
 import {
   eraseProfile,
   type Settings,

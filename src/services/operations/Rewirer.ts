@@ -1,4 +1,4 @@
-import { controllerOf, findController } from '@/services/wiring/channels';
+import { hostOf } from '@/services/wiring/channels';
 import {
   describeSetting,
   differences,
@@ -37,7 +37,7 @@ export class Rewirer {
     let model = await this.claims.claim(found, show);
     if (!model) return { kind: 'outOfReach', model: found };
 
-    const host = findController(show, controllerOf(show, { ...model, wiring: wanted }));
+    const host = hostOf(show, { ...model, wiring: wanted });
     for (const field of WIRING_FIELDS) {
       if (!differs(field, model.wiring, wanted)) continue;
       this.hasWritten = true;

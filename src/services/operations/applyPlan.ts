@@ -6,7 +6,7 @@ import { verifyPlan } from '@/services/wiring/verifyPlan';
 import type { DesktopClient, DesktopEditor } from '@/services/xlights/DesktopClient';
 import type { EditOutcome, EditProgress, Plan, Proofs, Unfinished } from '@/types/edit';
 import type { Show } from '@/types/show';
-import { groupBy, isSame } from '@/utils/collections';
+import { isSame, uniqueBy } from '@/utils/collections';
 import { DesktopError } from '@/utils/failure';
 import { supportFor } from '@/utils/version';
 import { confirmShow } from './confirmShow';
@@ -120,11 +120,10 @@ class Edit {
 
   /** Models of the same previews are in reach together, and the first claim precedes any write. */
   private async checkReach(): Promise<Setback | null> {
-    const byPreview = groupBy(this.plan.changes, ({ model }) =>
+    const samples = uniqueBy(this.plan.changes, ({ model }) =>
       previewsOf(this.show, model).join('\n'),
     );
-    for (const [change] of [...byPreview.values()].slice(1)) {
-      if (!change) continue;
+    for (const change of samples.slice(1)) {
       this.onProgress({ text: `Reaching ${change.model}`, done: 0.1 });
       const model = await this.editor.getSettledModel(change.model);
       if (!(await this.rewirer.claims.claim(model, this.show)))

@@ -1,6 +1,6 @@
 import type { DesktopReader } from '@/services/xlights/DesktopClient';
-import type { Show } from '@/types/show';
-import { concernsOneItem, failureOf } from '@/utils/failure';
+import type { ItemKind, Show } from '@/types/show';
+import { concernsOneItem, failureOf, itemName } from '@/utils/failure';
 
 type Read<T> = (name: string) => Promise<T>;
 
@@ -38,9 +38,9 @@ export async function readShow(reader: DesktopReader): Promise<Show> {
   ]);
   const { controllers } = list;
   const unreadable = list.unreadable.map(({ name }) => name);
-  const noteOdd = (what: string) => (name: string, error: unknown) => {
+  const noteOdd = (item: ItemKind) => (name: string, error: unknown) => {
     const kind = failureOf(error)?.kind;
-    if (kind !== 'missing') unreadable.push(`${what} ${name}`);
+    if (kind !== 'missing') unreadable.push(itemName(item, name));
     return kind === 'http' || concernsOneItem(error);
   };
   const [portMaps, models, groups] = await Promise.all([
@@ -48,7 +48,7 @@ export async function readShow(reader: DesktopReader): Promise<Show> {
       new Map(),
       controllers.map(({ name }) => name),
       reader.getPortMap,
-      noteOdd('the ports of'),
+      noteOdd('portMap'),
     ),
     readEach(new Map(), modelNames, reader.getModel, noteOdd('model')),
     readEach(new Map(), groupNames, reader.getGroup, noteOdd('group')),

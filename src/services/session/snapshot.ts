@@ -1,6 +1,15 @@
 import { nameSet } from '@/services/wiring/listings';
-import type { ControllerList, DesktopStatus, Model, ModelGroup, PortMap, Show } from '@/types/show';
-import { DesktopError, failureOf } from '@/utils/failure';
+import {
+  type ControllerList,
+  type DesktopStatus,
+  ITEM_KINDS,
+  type ItemKind,
+  type Model,
+  type ModelGroup,
+  type PortMap,
+  type Show,
+} from '@/types/show';
+import { DesktopError, failureOf, itemName } from '@/utils/failure';
 
 export interface Parts {
   status: DesktopStatus;
@@ -13,16 +22,9 @@ export interface Parts {
 }
 
 export type PartKind = keyof Parts;
-export type ItemKind = 'portMap' | 'model' | 'group';
 export type Item = [kind: ItemKind, name: string];
 
-const ITEM_WORDS: Record<ItemKind, string> = {
-  portMap: 'the ports of',
-  model: 'model',
-  group: 'group',
-};
-
-export const isItem = (kind: PartKind): kind is ItemKind => kind in ITEM_WORDS;
+export const isItem = (kind: PartKind): kind is ItemKind => ITEM_KINDS.includes(kind as ItemKind);
 
 export interface Snapshot {
   show: Show;
@@ -116,12 +118,11 @@ export class SnapshotBuilder {
       model: this.parts.modelNames.get(''),
       group: this.parts.groupNames.get(''),
     };
-    const kinds = Object.keys(ITEM_WORDS) as ItemKind[];
-    const failed = kinds.flatMap((kind) =>
+    const failed = ITEM_KINDS.flatMap((kind) =>
       [...this.failures[kind]]
         .filter(([name]) => nameSet(names[kind] ?? NO_NAMES).has(name))
         .map(([name, error]) => ({
-          what: `${ITEM_WORDS[kind]} ${name}`,
+          what: itemName(kind, name),
           isGone: failureOf(error)?.kind === 'missing',
         })),
     );
@@ -152,7 +153,7 @@ export class SnapshotBuilder {
       },
       loaded,
       total,
-      isComplete: kinds.every((kind) => names[kind] !== undefined) && loaded >= total,
+      isComplete: ITEM_KINDS.every((kind) => names[kind] !== undefined) && loaded >= total,
     };
   }
 }

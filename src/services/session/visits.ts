@@ -1,4 +1,4 @@
-import { controllerOf, findController } from '@/services/wiring/channels';
+import { findController, hostOf } from '@/services/wiring/channels';
 import { sleep } from '@/utils/time';
 import type { Session } from './Session';
 import { firstRows } from './ShowLoader';
@@ -33,8 +33,7 @@ export async function visitModels(session: Session): Promise<void> {
 export async function visitModel(session: Session, name: string): Promise<void> {
   const { cache } = session;
   const withPortMap = cache.read('model', name).then((model) => {
-    const { show } = cache.current;
-    const host = findController(show, controllerOf(show, model));
+    const host = hostOf(cache.current.show, model);
     return host && cache.read('portMap', host.name);
   });
   await session.visit([withPortMap]);

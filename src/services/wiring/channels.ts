@@ -104,6 +104,9 @@ export function controllerOf(show: Show, { name, wiring }: Model): string | null
   return (host ?? named)?.name ?? null;
 }
 
+export const hostOf = (show: Show, model: Model): Controller | undefined =>
+  findController(show, controllerOf(show, model));
+
 /** The universes, or IDs, in which a controller's models start. */
 export function universesOf(show: Show, controller: string): number[] {
   const universes = entriesOf(show, controller).flatMap(({ universe }) => universe ?? []);

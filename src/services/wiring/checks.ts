@@ -6,6 +6,7 @@ import { inNaturalOrder, listOf, plural } from '@/utils/text';
 import { type ChainFault, chainKey, isChained, linksOf, modelsOn, walkChain } from './chains';
 import { portName, samePort } from './labels';
 import { listingsOn } from './listings';
+import { directAmongRemotes } from './mixes';
 import { sharersOf } from './outputs';
 import { supportsProtocol } from './plan';
 import { type ChainEntry, type Port, portCount, portsOf } from './ports';
@@ -105,8 +106,8 @@ function mixes(port: Port): PortProblem[] {
     const message = `This port mixes ${listOf(port.protocols)} but speaks only one, so some lights will flicker or stay dark.`;
     problems.push({ kind: 'mixedProtocols', models: namesOf(port.models), message });
   }
-  const direct = port.models.filter(({ smartRemote }) => smartRemote === null);
-  if (direct.length > 0 && direct.length < port.models.length) {
+  const direct = directAmongRemotes(port.models);
+  if (direct.length > 0) {
     const message = `This port feeds smart remotes but has ${listOf(namesOf(direct))} on none, so data will reach the wrong lights.`;
     problems.push({ kind: 'mixedRemotes', models: namesOf(direct), message });
   }

@@ -1,6 +1,6 @@
 import type { Change, Plan } from '@/types/edit';
 import type { Controller, Show, Wiring } from '@/types/show';
-import { groupBy, unique } from '@/utils/collections';
+import { unique, uniqueBy } from '@/utils/collections';
 import { portKindOf, sameProtocol } from '@/utils/protocols';
 import { modelsOn } from './chains';
 import { findController } from './channels';
@@ -13,9 +13,7 @@ export const controllersOf = (plan: Plan): string[] =>
   unique(plan.ports.map(({ controllerName }) => controllerName));
 
 export const uniquePorts = (ports: Plan['ports']): Plan['ports'] =>
-  [...groupBy(ports, (port) => `${portKey(port)} ${port.controllerName}`).values()].flatMap(
-    (same) => same.slice(0, 1),
-  );
+  uniqueBy(ports, (port) => `${portKey(port)} ${port.controllerName}`);
 
 /** Every model that is on these ports, by its own word or by the port map's. */
 export function namesOnPorts(show: Show, ports: Plan['ports']): string[] {

@@ -2,7 +2,7 @@ import type { Change, ModelEdit, Plan } from '@/types/edit';
 import type { Model, Show, Wiring } from '@/types/show';
 import { sameProtocol } from '@/utils/protocols';
 import { chainKey, chainMembers, isChained, linksOf, linksWithout } from './chains';
-import { controllerOf, findController } from './channels';
+import { controllerOf, findController, hostOf } from './channels';
 import { sameWiring } from './differences';
 import { wiringOf } from './draft';
 import { portName } from './labels';
@@ -42,7 +42,7 @@ function changesFor(show: Show, model: Model, wanted: Wiring): Change[] {
 /** What xLights offers no way back from. */
 function lossOf(show: Show, model: Model, wanted: Wiring): string | null {
   const { name, wiring } = model;
-  const home = findController(show, controllerOf(show, model));
+  const home = hostOf(show, model);
   if (wiring.handSetChannel !== null && wanted.handSetChannel === null) {
     return `${name} has the hand-set start channel ${wiring.handSetChannel}. ${wanted.controllerName} lays out its own channels, which replaces it for good.`;
   }

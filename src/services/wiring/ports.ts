@@ -11,6 +11,7 @@ import { modelsOn } from './chains';
 import { absoluteStart } from './channels';
 import { portKey } from './labels';
 import { type Listing, listingsOn } from './listings';
+import { distinctProtocols } from './mixes';
 import { stringPlaces } from './strings';
 
 export interface ChainEntry {
@@ -82,13 +83,12 @@ function toPort(show: Show, controllerName: string, port: PortRef, entries: Unpl
     .map(({ port: _port, ...entry }, index) => ({ ...entry, position: index + 1 }));
   const pixels = models.map(({ listed }) => listed?.pixels).filter(isPresent);
   const protocols = models.map(({ modelName }) => show.models.get(modelName)?.wiring.protocol);
-  const spellings = groupBy(protocols.filter(isPresent), (name) => name.toLowerCase());
   return {
     ...port,
     controllerName,
     models,
     pixels: pixels.length > 0 ? pixels.reduce((sum, count) => sum + count) : null,
-    protocols: [...spellings.values()].flatMap((same) => same.slice(0, 1)),
+    protocols: distinctProtocols(protocols),
   };
 }
 

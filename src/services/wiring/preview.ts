@@ -1,9 +1,11 @@
 import type { Plan, PortRef } from '@/types/edit';
 import type { Model, Show } from '@/types/show';
 import { groupBy, unique } from '@/utils/collections';
+import { listOf } from '@/utils/text';
 import { chainKey, isChained, linksOf, walkChain } from './chains';
 import { absoluteStart, controllerOf } from './channels';
 import { samePort } from './labels';
+import { directAmongRemotes, distinctProtocols } from './mixes';
 import { namesOnPorts } from './plan';
 import { portOf, stringPlaces } from './strings';
 
@@ -47,13 +49,14 @@ function layoutKeys(show: Show, models: Model[]): Map<string, string> {
 }
 
 function warningsFor(models: Model[], entries: PreviewEntry[]): string[] {
-  const protocols = unique(models.map(({ wiring }) => wiring.protocol?.toLowerCase()));
-  const remoteUse = unique(entries.map(({ smartRemote }) => smartRemote === null));
+  const protocols = distinctProtocols(models.map(({ wiring }) => wiring.protocol));
   return [
     ...(protocols.length > 1
-      ? [`This port will mix ${protocols.join(' and ')}, and a port speaks only one.`]
+      ? [`This port will mix ${listOf(protocols)}, and a port speaks only one.`]
       : []),
-    ...(remoteUse.length > 1 ? ['This port will mix models with and without a smart remote.'] : []),
+    ...(directAmongRemotes(entries).length > 0
+      ? ['This port will mix models with and without a smart remote.']
+      : []),
   ];
 }
 

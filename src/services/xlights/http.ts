@@ -1,6 +1,7 @@
 import { MAX_REPLY_MEGABYTES } from '@/constants/limits';
 import type { Address } from '@/types/connection';
-import { DesktopError, failureOf, formatAddress, messageOf } from '@/utils/failure';
+import { formatAddress } from '@/utils/address';
+import { DesktopError, failureOf, messageOf } from '@/utils/failure';
 import { NO_STORE } from './noStore';
 
 const MAX_REPLY_BYTES = MAX_REPLY_MEGABYTES * 1024 * 1024;

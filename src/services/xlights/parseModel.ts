@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_MODELS } from '@/constants/limits';
 import type { Model, ModelGroup, Wiring } from '@/types/show';
-import { DesktopError } from '@/utils/failure';
+import { DesktopError, itemName } from '@/utils/failure';
 import { remoteLetter } from '@/utils/protocols';
 import { parseReply } from './parseReply';
 
@@ -68,7 +68,7 @@ const SHOWN_ELSEWHERE = new Set([
 ]);
 
 export function parseModel(body: string, name: string): Model {
-  const { own, connection } = readAttributes(body, `model ${name}`);
+  const { own, connection } = readAttributes(body, itemName('model', name));
   const extra: Record<string, string> = {};
   for (const attributes of [own, connection]) {
     for (const key in attributes) if (!SHOWN_ELSEWHERE.has(key)) extra[key] = attributes[key] ?? '';
@@ -88,7 +88,7 @@ export function parseModel(body: string, name: string): Model {
 }
 
 export function parseGroup(body: string, name: string): ModelGroup {
-  const { own } = readAttributes(body, `group ${name}`);
+  const { own } = readAttributes(body, itemName('group', name));
   const members = (own.models ?? '').split(',').map((member) => member.trim());
   return { name, members: members.filter(Boolean), layoutGroup: own.LayoutGroup ?? null };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { MappedEntry, MappedPort, PortKind, PortMap } from '@/types/show';
+import { itemName } from '@/utils/failure';
 import { parseReply } from './parseReply';
 
 const entryReply = z.object({
@@ -39,7 +40,7 @@ const toPorts = (kind: PortKind, ports: z.infer<typeof portsReply>): MappedPort[
     .map(({ port, models }) => ({ kind, number: port, entries: models.map(toEntry) }));
 
 export function parsePortMap(body: string, controller: string): PortMap {
-  const reply = parseReply(portMapReply, body, `the ports of ${controller}`);
+  const reply = parseReply(portMapReply, body, itemName('portMap', controller));
   return [
     ...toPorts('pixel', reply.pixelports),
     ...toPorts('serial', reply.serialports),

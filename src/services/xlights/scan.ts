@@ -1,7 +1,8 @@
 import PQueue from 'p-queue';
 import { DESKTOP_PORTS } from '@/constants/limits';
 import type { Address, FoundDesktop } from '@/types/connection';
-import { DesktopError, failureOf, formatAddress } from '@/utils/failure';
+import { formatAddress } from '@/utils/address';
+import { DesktopError, failureOf } from '@/utils/failure';
 import { answersHttp, getText } from './http';
 import { readFolder, readVersion, type Send } from './reader';
 
@@ -24,7 +25,7 @@ export async function testAddress(address: Address, timeoutMs: number): Promise<
   }
 }
 
-export async function probe(address: Address, signal?: AbortSignal): Promise<FoundDesktop | null> {
+async function probe(address: Address, signal?: AbortSignal): Promise<FoundDesktop | null> {
   const send: Send = (path) => getText(address, path, PROBE_TIMEOUT_MS, signal);
   const version = await readVersion(send, address).catch(() => null);
   if (version === null) return null;
