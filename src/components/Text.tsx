@@ -28,6 +28,7 @@ export const TEXT_COLORS = {
   ink: 'text-ink',
   quiet: 'text-quiet',
   onFill: 'text-onFill',
+  page: 'text-page',
   accent: 'text-accent',
   good: 'text-good',
   warn: 'text-warn',

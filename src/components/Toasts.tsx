@@ -3,18 +3,36 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import type { Tone } from '@/hooks/toast';
-import { Notice } from './Notice';
-import { BarText } from './Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { Icon } from './Icon';
+import { BarText, Text } from './Text';
+import { TONES } from './tones';
+
+/** Solid, so that it stands apart from any notice that it covers. */
+function Message({ tone, text }: { tone: Tone; text?: string }): ReactElement {
+  useAnnouncement(text);
+  const { icon, solid } = TONES[tone];
+  return (
+    <View testID="toast" className="w-full max-w-page px-5">
+      <View
+        role="alert"
+        aria-live="polite"
+        className={`flex-row gap-2 rounded-card border-2 border-outline p-3 shadow-lg ${solid}`}
+      >
+        <Icon name={icon} color="page" />
+        <BarText>
+          <Text variant="label" color="page" className="flex-1">
+            {text}
+          </Text>
+        </BarText>
+      </View>
+    </View>
+  );
+}
 
 const CONFIG: ToastConfig = {
   notice: ({ text1, props, isVisible }: ToastConfigParams<{ tone: Tone }>) =>
-    isVisible && (
-      <View testID="toast" className="w-full max-w-page px-3">
-        <BarText>
-          <Notice tone={props.tone} title={text1} isAlert />
-        </BarText>
-      </View>
-    ),
+    isVisible && <Message tone={props.tone} text={text1} />,
 };
 
 /** A slide is driven by JavaScript, which is busy just then with the screen behind the message. */
