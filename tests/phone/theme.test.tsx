@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { beforeAll, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
@@ -32,6 +33,16 @@ test('classes take their colours from the light and the dark palette', async () 
       minHeight: 48,
     });
   }
+});
+
+test('an icon is a glyph of the font that the app loads', async () => {
+  launch();
+  await screen.findByLabelText('Host');
+  const glyph = String.fromCodePoint(Ionicons.glyphMap.checkmark);
+  expect(screen.getByText(glyph, { includeHiddenElements: true })).toHaveStyle({
+    fontFamily: Ionicons.getFontFamily(),
+    color: LIGHT.onFill,
+  });
 });
 
 test('a button dims while it is held', async () => {
