@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { startTransition, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useSession } from '@/contexts/SessionContext';
 import type { Snapshot } from '@/services/session/snapshot';
 
@@ -10,8 +10,7 @@ export function useSnapshot(): Snapshot {
   useFocusEffect(
     useCallback(() => {
       setSnapshot(cache.drawable);
-      // Drawn in slices, so that taps and replies are handled meanwhile.
-      return cache.store.subscribe((next) => startTransition(() => setSnapshot(next)));
+      return cache.store.subscribe((next) => setSnapshot(next));
     }, [cache]),
   );
   return snapshot;

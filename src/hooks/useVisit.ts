@@ -15,6 +15,8 @@ export function useVisit(
 ): Refresh {
   const session = useSession();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // The desktop answers while the screen is first drawn. The effect then joins the same requests.
+  useState(() => void read(session, name));
   useFocusEffect(useCallback(() => void read(session, name), [read, session, name]));
   const refresh = useCallback(() => {
     setIsRefreshing(true);
