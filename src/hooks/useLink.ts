@@ -30,3 +30,7 @@ export function useSupport(): Support | null {
   const version = useDesktopVersion();
   return version === null ? null : supportFor(version);
 }
+
+/** Unlike `useSupport`, it does not redraw a list when the version first arrives. */
+export const useIsTooOld = (): boolean =>
+  useStore(useSession().link, ({ version }) => version !== null && supportFor(version) === 'none');

@@ -8,7 +8,7 @@ import { SearchField } from '@/components/SearchField';
 import { LoadProgress } from '@/components/status/LoadProgress';
 import { ShowNotices } from '@/components/status/ShowNotices';
 import { Waiting } from '@/components/status/Waiting';
-import { useSupport } from '@/hooks/useLink';
+import { useIsTooOld } from '@/hooks/useLink';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { useVisit } from '@/hooks/useVisit';
 import { problemsOf } from '@/services/session/problems';
@@ -18,7 +18,7 @@ import { searchControllers } from '@/services/wiring/search';
 export function ControllerListScreen(): ReactElement {
   const snapshot = useSnapshot();
   const refresh = useVisit(visitControllers);
-  const isTooOld = useSupport() === 'none';
+  const isTooOld = useIsTooOld();
   const [query, setQuery] = useState('');
   const { show, hasControllers } = snapshot;
 

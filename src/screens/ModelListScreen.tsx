@@ -12,7 +12,7 @@ import { Segments } from '@/components/Segments';
 import { LoadProgress } from '@/components/status/LoadProgress';
 import { ShowNotices } from '@/components/status/ShowNotices';
 import { Waiting } from '@/components/status/Waiting';
-import { useSupport } from '@/hooks/useLink';
+import { useIsTooOld } from '@/hooks/useLink';
 import { useSnapshot } from '@/hooks/useSnapshot';
 import { useVisibleItems } from '@/hooks/useVisibleItems';
 import { useVisit } from '@/hooks/useVisit';
@@ -36,7 +36,7 @@ const NOBODY = new Set<string>();
 export function ModelListScreen(): ReactElement {
   const snapshot = useSnapshot();
   const refresh = useVisit(visitModels);
-  const isTooOld = useSupport() === 'none';
+  const isTooOld = useIsTooOld();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Models');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);

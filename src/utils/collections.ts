@@ -23,6 +23,10 @@ export function groupBy<T, K>(items: Iterable<T>, keyOf: (item: T) => K | null):
 export const uniqueBy = <T, K>(items: Iterable<T>, keyOf: (item: T) => K): T[] =>
   [...groupBy(items, keyOf).values()].flatMap((same) => same.slice(0, 1));
 
+/** Whether two lists hold the very same items. */
+export const isSameList = <T>(a: readonly T[], b: readonly T[]): boolean =>
+  a.length === b.length && a.every((item, index) => item === b[index]);
+
 /** Computes once for each immutable input, and lets go of the result with the input. */
 export function memoize<K extends object, V>(compute: (input: K) => V): (input: K) => V {
   const results = new WeakMap<K, V>();
@@ -30,6 +34,22 @@ export function memoize<K extends object, V>(compute: (input: K) => V): (input: 
     if (!results.has(input)) results.set(input, compute(input));
     return results.get(input) as V;
   };
+}
+
+/** Also shares a result between inputs whose `partsOf` are the same. It lives with the first part. */
+export function memoizeByParts<K extends object, V>(
+  partsOf: (input: K) => [object, ...unknown[]],
+  compute: (input: K) => V,
+): (input: K) => V {
+  const known = new WeakMap<object, { parts: unknown[]; result: V }>();
+  return memoize((input) => {
+    const [owner, ...parts] = partsOf(input);
+    const last = known.get(owner);
+    if (last && isSameList(last.parts, parts)) return last.result;
+    const result = compute(input);
+    known.set(owner, { parts, result });
+    return result;
+  });
 }
 
 /** Computes again only when the input is not the one before. */

@@ -2,6 +2,7 @@ import { problemsOf } from '@/services/session/problems';
 import { Session } from '@/services/session/Session';
 import { failureFor } from '@/services/session/snapshot';
 import { visitController, visitModel } from '@/services/session/visits';
+import { listingsOn } from '@/services/wiring/listings';
 import { reversed } from '@/services/wiring/plan';
 import { inNaturalOrder } from '@/utils/text';
 import { loadRecording } from '../../tools/stand-in';
@@ -68,6 +69,19 @@ describe('reading', () => {
     const models = standIn.requests.filter((url) => url.startsWith('/getModel?'));
     const top = inNaturalOrder(JSON.parse(standIn.read('/getModels?groups=false'))).slice(0, 8);
     expect(models.slice(0, 12)).toEqual(expect.arrayContaining(top.map(modelUrl)));
+  });
+
+  it("keeps a port map's listings while only models arrive, and not past a change to it", async () => {
+    const { session, standIn } = await openSession();
+    const listings = () => listingsOn(session.cache.current.show, 'Front Yard');
+    const first = listings();
+    standIn.desktop.edit('Arch 3', 'ModelPixelTransparency', '7');
+    expect((await session.cache.read('model', 'Arch 3')).transparency).toBe(7);
+    expect(listings()).toBe(first);
+
+    standIn.desktop.edit('Arch 3', 'ModelControllerConnectionPort', '2');
+    await session.cache.read('portMap', 'Front Yard');
+    expect(listings().find(({ modelName }) => modelName === 'Arch 3').port.number).toBe(2);
   });
 
   it('reads the rows in view again on a pull, and not once they have left the screen', async () => {

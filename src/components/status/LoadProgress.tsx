@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useLinkProblem, useSupport } from '@/hooks/useLink';
+import { useIsTooOld, useLinkProblem } from '@/hooks/useLink';
 import { useLoadProgress } from '@/hooks/useLoadProgress';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
@@ -10,7 +10,7 @@ import { Text } from '../Text';
 export function LoadProgress({ caveat = '' }: { caveat?: string }): ReactElement | null {
   const { loaded, total, done } = useLoadProgress(useIsFocused());
   const hasStalled = useLinkProblem() !== null && total === null;
-  if (useSupport() === 'none' || hasStalled) return null;
+  if (useIsTooOld() || hasStalled) return null;
   const count = total === null ? 'Reading the show.' : `Read ${loaded} of ${total}.`;
   return (
     <View testID="load-progress" className="gap-1 px-3 py-1.5">

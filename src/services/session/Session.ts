@@ -12,7 +12,7 @@ import { isItem, type Item, type PartKind } from './snapshot';
 import { Uploads } from './Uploads';
 
 const HEARTBEAT_MS = 4000;
-/** Gathers the several reasons for a new pass that one refresh can bring, and lets a screen draw. */
+/** Gathers several reasons for a new pass into one, and lets the screen that gave them draw first. */
 const BACKGROUND_DELAY_MS = 100;
 
 export interface LinkState {
@@ -112,7 +112,7 @@ export class Session {
     if (!this.heartbeat) return;
     const since = Date.now();
     await this.visit([this.cache.read('controllers')]);
-    if (!this.errors.has('controllers')) this.loadBehind(since);
+    if (!this.errors.has('controllers')) this.loadBehind(since, 0);
   }
 
   /** Waits for a screen's own reads, and checks meanwhile that the show is still the same. */
@@ -140,7 +140,7 @@ export class Session {
   }
 
   /** Makes sure, behind the screen, that everything has been read at `since` or later. */
-  loadBehind(since: number): void {
+  loadBehind(since: number, delayMs = BACKGROUND_DELAY_MS): void {
     this.behindSince = Math.max(this.behindSince, since);
     this.backgroundStart ??= setTimeout(() => {
       const { version } = this.link.getState();
@@ -148,7 +148,7 @@ export class Session {
       if (this.heartbeat && (version === null || supportFor(version) !== 'none')) {
         this.loader.loadBehind(this.behindSince);
       }
-    }, BACKGROUND_DELAY_MS);
+    }, delayMs);
   }
 
   private beat(): void {

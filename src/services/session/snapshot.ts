@@ -1,5 +1,6 @@
 import { nameSet } from '@/services/wiring/listings';
 import {
+  type Controller,
   type ControllerList,
   type DesktopStatus,
   ITEM_KINDS,
@@ -9,6 +10,7 @@ import {
   type PortMap,
   type Show,
 } from '@/types/show';
+import { memoize } from '@/utils/collections';
 import { DesktopError, failureOf, itemName } from '@/utils/failure';
 
 export interface Parts {
@@ -51,6 +53,8 @@ export function failureFor(snapshot: Snapshot, kind: 'model' | 'group', name: st
 const NO_NAMES: string[] = [];
 const NO_CONTROLLERS: ControllerList = { controllers: [], unreadable: [] };
 
+const namesOf = memoize((controllers: Controller[]) => controllers.map(({ name }) => name));
+
 /** Gathers parts as they arrive, and builds a new snapshot only when one has changed. */
 export class SnapshotBuilder {
   private readonly parts: { [K in PartKind]: Map<string, Parts[K]> } = {
@@ -68,13 +72,16 @@ export class SnapshotBuilder {
     group: new Map(),
   };
   private built: Snapshot | null = null;
+  /** A kind that has not changed keeps its map, and with it all that was worked out from it. */
+  private readonly kept: { [K in ItemKind]?: { names: unknown; items: Map<string, Parts[K]> } } =
+    {};
 
   /** Gives the part's previous value. */
   put<K extends PartKind>(kind: K, name: string, data: Parts[K]): Parts[K] | undefined {
     const previous = this.parts[kind].get(name);
     this.parts[kind].set(name, data);
     const hadFailed = isItem(kind) && this.failures[kind].delete(name);
-    if (previous !== data || hadFailed) this.built = null;
+    if (previous !== data || hadFailed) this.noteChange(kind);
     return previous;
   }
 
@@ -84,7 +91,7 @@ export class SnapshotBuilder {
     if (failure && failure.kind !== 'unreachable' && isItem(kind)) {
       if (failure.kind !== 'http') this.parts[kind].delete(name);
       if (!this.parts[kind].has(name)) this.failures[kind].set(name, error);
-      this.built = null;
+      this.noteChange(kind);
     }
     return failure !== null;
   }
@@ -97,16 +104,24 @@ export class SnapshotBuilder {
     return (this.built ??= this.assemble());
   }
 
+  private noteChange(kind: PartKind): void {
+    this.built = null;
+    if (isItem(kind)) delete this.kept[kind];
+  }
+
   /** Items whose name has left the show's lists are left out. */
   private among<K extends ItemKind>(
     kind: K,
     names: readonly string[] | undefined,
   ): Map<string, Parts[K]> {
+    const kept = this.kept[kind];
+    if (kept && kept.names === names) return kept.items;
     const items = new Map<string, Parts[K]>(this.parts[kind]);
     if (names) {
       const listed = nameSet(names);
       for (const name of items.keys()) if (!listed.has(name)) items.delete(name);
     }
+    Object.assign(this.kept, { [kind]: { names, items } });
     return items;
   }
 
@@ -114,7 +129,7 @@ export class SnapshotBuilder {
     const list = this.parts.controllers.get('');
     const { controllers, unreadable: oddControllers } = list ?? NO_CONTROLLERS;
     const names = {
-      portMap: list && controllers.map(({ name }) => name),
+      portMap: list && namesOf(controllers),
       model: this.parts.modelNames.get(''),
       group: this.parts.groupNames.get(''),
     };

@@ -1,5 +1,5 @@
 import type { Show } from '@/types/show';
-import { groupBy, memoize, unique } from '@/utils/collections';
+import { groupBy, memoizeByParts, unique } from '@/utils/collections';
 import { inNaturalOrder } from '@/utils/text';
 import { nameSet } from './listings';
 
@@ -29,16 +29,18 @@ export interface Holder {
   through: string | null;
 }
 
-const membershipsByTarget = memoize((show: Show) =>
-  groupBy(
-    inNaturalOrder(show.groupNames).flatMap((group) =>
-      (show.groups.get(group)?.members ?? []).map((label) => ({
-        group,
-        ...resolveMember(show, label),
-      })),
+const membershipsByTarget = memoizeByParts(
+  (show: Show) => [show.groups, show.groupNames, show.modelNames],
+  (show) =>
+    groupBy(
+      inNaturalOrder(show.groupNames).flatMap((group) =>
+        (show.groups.get(group)?.members ?? []).map((label) => ({
+          group,
+          ...resolveMember(show, label),
+        })),
+      ),
+      ({ target }) => target,
     ),
-    ({ target }) => target,
-  ),
 );
 
 /** Every group that holds a model or group, nearest first. Groups may contain each other. */

@@ -1,6 +1,6 @@
 import type { PortRef } from '@/types/edit';
 import type { MappedEntry, PortMap, Show } from '@/types/show';
-import { groupBy, memoize } from '@/utils/collections';
+import { groupBy, memoize, memoizeByParts } from '@/utils/collections';
 
 /** A port map's entry, tied to the model that it stands for. */
 export interface Listing {
@@ -51,7 +51,19 @@ function list(show: Show, controllerName: string): Listing[] {
   );
 }
 
-const listed = memoize((_show: Show) => new Map<string, Listing[]>());
+const namedLikeStrings = memoize((names: readonly string[]) =>
+  names.filter((name) => STRING_LABEL.test(name)),
+);
+
+/** All that listings depend on, so that they outlast the snapshots of a show that is loading. */
+const sources = ({ portMaps, controllers, modelNames, models }: Show): [object, ...unknown[]] => [
+  portMaps,
+  controllers,
+  modelNames,
+  ...namedLikeStrings(modelNames).map((name) => models.get(name)),
+];
+
+const listed = memoizeByParts(sources, () => new Map<string, Listing[]>());
 
 export function listingsOn(show: Show, controllerName: string): Listing[] {
   const known = listed(show);
@@ -60,11 +72,12 @@ export function listingsOn(show: Show, controllerName: string): Listing[] {
   return listings;
 }
 
-const allListings = memoize((show: Show) =>
-  show.controllers.flatMap(({ name }) => listingsOn(show, name)),
+const byModel = memoizeByParts(sources, (show) =>
+  groupBy(
+    show.controllers.flatMap(({ name }) => listingsOn(show, name)),
+    ({ modelName }) => modelName,
+  ),
 );
-
-const byModel = memoize((show: Show) => groupBy(allListings(show), ({ modelName }) => modelName));
 
 export const listingsOf = (show: Show, modelName: string): Listing[] =>
   byModel(show).get(modelName) ?? [];

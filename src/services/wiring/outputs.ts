@@ -1,4 +1,5 @@
 import type { Controller, Show } from '@/types/show';
+import { isSameList } from '@/utils/collections';
 import { modelsOn } from './chains';
 import { channelRange } from './labels';
 
@@ -58,14 +59,9 @@ export function markChangedOutputs(
   after: Show,
 ): Map<string, string> {
   // Spares the fingerprints of all the controllers whose models were not even read again.
-  const isUntouched = (was: Controller, is: Controller): boolean => {
-    const [old, now] = [modelsOn(before, was.name), modelsOn(after, is.name)];
-    return (
-      channelRange(was) === channelRange(is) &&
-      old.length === now.length &&
-      old.every((model, index) => model === now[index])
-    );
-  };
+  const isUntouched = (was: Controller, is: Controller): boolean =>
+    channelRange(was) === channelRange(is) &&
+    isSameList(modelsOn(before, was.name), modelsOn(after, is.name));
   const next = new Map<string, string>();
   for (const controller of after.controllers) {
     const old = before.controllers.find(({ name }) => name === controller.name);
