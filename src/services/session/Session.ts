@@ -96,6 +96,8 @@ export class Session {
   start(): void {
     this.heartbeat = setInterval(() => this.beat(), HEARTBEAT_MS);
     void this.refresh();
+    // They arrive while the first screen is drawn, so that the rest can follow at once.
+    this.loader.loadLists(Date.now()).catch(ignore);
   }
 
   /** Forgets the show. What is left to save and upload stays, for when the user comes back. */
@@ -112,7 +114,7 @@ export class Session {
     if (!this.heartbeat) return;
     const since = Date.now();
     await this.visit([this.cache.read('controllers')]);
-    if (!this.errors.has('controllers')) this.loadBehind(since, 0);
+    if (!this.errors.has('controllers')) this.loadBehind(since);
   }
 
   /** Waits for a screen's own reads, and checks meanwhile that the show is still the same. */
@@ -140,7 +142,7 @@ export class Session {
   }
 
   /** Makes sure, behind the screen, that everything has been read at `since` or later. */
-  loadBehind(since: number, delayMs = BACKGROUND_DELAY_MS): void {
+  loadBehind(since: number): void {
     this.behindSince = Math.max(this.behindSince, since);
     this.backgroundStart ??= setTimeout(() => {
       const { version } = this.link.getState();
@@ -148,7 +150,7 @@ export class Session {
       if (this.heartbeat && (version === null || supportFor(version) !== 'none')) {
         this.loader.loadBehind(this.behindSince);
       }
-    }, delayMs);
+    }, BACKGROUND_DELAY_MS);
   }
 
   private beat(): void {

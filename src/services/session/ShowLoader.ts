@@ -89,16 +89,20 @@ export class ShowLoader {
       .finally(() => this.pass === pass && (this.pass = null));
   }
 
+  /** Has the controllers and the names read at `since` or later. */
+  async loadLists(since: number): Promise<void> {
+    const kinds = ['controllers', 'modelNames', 'groupNames'] as const;
+    await Promise.all(
+      kinds.map((kind) => this.cache.read(kind, '', 'background', Date.now() - since)),
+    );
+  }
+
   /** Ends once everything has been read at `since` or later. Rejects if the link fails. */
   async loadAll(since: number, isWanted = (): boolean => true): Promise<void> {
     const { cache } = this;
     const age = (): number => Date.now() - since;
     try {
-      await Promise.all([
-        cache.read('controllers', '', 'background', age()),
-        cache.read('modelNames', '', 'background', age()),
-        cache.read('groupNames', '', 'background', age()),
-      ]);
+      await this.loadLists(since);
       const waiting = this.olderThan(since);
       const reader = async (): Promise<void> => {
         for (const item of waiting) {
