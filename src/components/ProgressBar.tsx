@@ -15,7 +15,8 @@ export function ProgressBar({ label, done }: { label: string; done: number }): R
       aria-valuenow={percent}
       className="h-1.5 overflow-hidden rounded-full bg-rule"
     >
-      <LinearGradient {...ACCENT_GRADIENT} style={{ height: '100%', width: `${percent}%` }} />
+      {/* It slides in, since a gradient that changes size is measured and drawn again. */}
+      <LinearGradient {...ACCENT_GRADIENT} style={{ height: '100%', left: `${percent - 100}%` }} />
     </View>
   );
 }

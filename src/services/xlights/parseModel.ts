@@ -19,15 +19,25 @@ const STRING_COUNT_KEYS = new Map([
   ['Cube', 'Strings'],
 ]);
 
-const attributesReply = z
-  .object({
-    name: z.string().min(1),
-    ControllerConnection: z.record(z.string(), z.string()).default({}),
-  })
-  .catchall(z.string());
+const isRecord = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null && !Array.isArray(value);
+
+const isText = (value: unknown): boolean => typeof value === 'string';
+
+/** z.record would check and copy each value alone, and a show has a hundred thousand of them. */
+const attributesReply = z.custom<Attributes & { ControllerConnection?: Attributes }>(
+  (reply) =>
+    isRecord(reply) &&
+    Boolean(reply.name) &&
+    Object.entries(reply).every(([key, value]) =>
+      key === 'ControllerConnection'
+        ? isRecord(value) && Object.values(value).every(isText)
+        : isText(value),
+    ),
+);
 
 function readAttributes(body: string, what: string): { own: Attributes; connection: Attributes } {
-  const { ControllerConnection, ...own } = parseReply(attributesReply, body, what);
+  const { ControllerConnection = {}, ...own } = parseReply(attributesReply, body, what);
   return { own, connection: ControllerConnection };
 }
 

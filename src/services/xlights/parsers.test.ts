@@ -32,6 +32,20 @@ it('reads a model with megabytes of text in one attribute', () => {
   ).toHaveLength(CustomModel.length);
 });
 
+it.each([
+  'null',
+  '["Arch"]',
+  '{}',
+  '{"name":""}',
+  '{"name":"Arch","Controller":2}',
+  '{"name":"Arch","ControllerConnection":null}',
+  '{"name":"Arch","ControllerConnection":"1"}',
+  '{"name":"Arch","ControllerConnection":["1"]}',
+  '{"name":"Arch","ControllerConnection":{"Port":1}}',
+])('does not guess at the wiring in %s', (body) => {
+  expect(() => parseModel(body, 'Arch')).toThrow("Couldn't read");
+});
+
 const yard = loadRecording('yard');
 
 it.each([
