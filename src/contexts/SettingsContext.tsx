@@ -7,10 +7,10 @@ import {
 } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 import { activeProfile, SettingsStore } from '@/services/device/SettingsStore';
 import { loadSettings, type Settings } from '@/services/device/storage';
 import type { ConnectionProfile } from '@/types/connection';
-import { formatAddress } from '@/utils/address';
 import { useRequired } from './requiredContext';
 
 const SettingsContext = createContext<SettingsStore | null>(null);
@@ -28,12 +28,15 @@ export const useSettingsStore = (): SettingsStore => useRequired(SettingsContext
 
 export const useSettings = (): Settings => useStore(useSettingsStore().store);
 
-export const useActiveProfile = (): ConnectionProfile | undefined =>
-  useStore(useSettingsStore().store, activeProfile);
+type Identity = Pick<ConnectionProfile, 'id' | 'label' | 'host' | 'port'>;
 
-/** Unlike the profile, it does not change each time a connection is noted. */
-export const useActiveAddress = (): string | null =>
-  useStore(useSettingsStore().store, (settings) => {
-    const profile = activeProfile(settings);
-    return profile ? formatAddress(profile) : null;
-  });
+function activeIdentity(settings: Settings): Identity | undefined {
+  const profile = activeProfile(settings);
+  return (
+    profile && { id: profile.id, label: profile.label, host: profile.host, port: profile.port }
+  );
+}
+
+/** Without the fields that change each time a connection is noted, which would redraw the app. */
+export const useActiveProfile = (): Identity | undefined =>
+  useStore(useSettingsStore().store, useShallow(activeIdentity));

@@ -1,12 +1,13 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useSessionIfAny } from '@/contexts/SessionContext';
-import { useActiveAddress } from '@/contexts/SettingsContext';
+import { useActiveProfile } from '@/contexts/SettingsContext';
+import { formatAddress } from '@/utils/address';
 import { toast } from './toast';
 
 /** Changes with the desktop and with the show that it has open. Null without a connection. */
 export function useOpenShowKey(): string | null {
   const session = useSessionIfAny();
-  const address = useActiveAddress();
+  const profile = useActiveProfile();
   const subscribe = useCallback(
     (onChange: () => void) =>
       session?.link.subscribe(({ showNumber }, before) => {
@@ -17,5 +18,5 @@ export function useOpenShowKey(): string | null {
     [session],
   );
   const showNumber = useSyncExternalStore(subscribe, () => session?.link.getState().showNumber);
-  return address && `${address} ${showNumber}`;
+  return profile ? `${formatAddress(profile)} ${showNumber}` : null;
 }

@@ -10,16 +10,15 @@ import { ShowNotices } from '@/components/status/ShowNotices';
 import { Waiting } from '@/components/status/Waiting';
 import { useIsTooOld } from '@/hooks/useLink';
 import { useSnapshot } from '@/hooks/useSnapshot';
-import { useVisit } from '@/hooks/useVisit';
+import { type Refresh, useVisit } from '@/hooks/useVisit';
 import { problemsOf } from '@/services/session/problems';
 import { visitControllers } from '@/services/session/visits';
 import { searchControllers } from '@/services/wiring/search';
 
-export function ControllerListScreen(): ReactElement {
+/** Apart from the screen, so that a new snapshot does not redraw the header. */
+function Controllers({ query, refresh }: { query: string; refresh: Refresh }): ReactElement {
   const snapshot = useSnapshot();
-  const refresh = useVisit(visitControllers);
   const isTooOld = useIsTooOld();
-  const [query, setQuery] = useState('');
   const { show, hasControllers } = snapshot;
 
   const empty = !hasControllers ? (
@@ -39,18 +38,7 @@ export function ControllerListScreen(): ReactElement {
   );
 
   return (
-    <Screen
-      title={<DesktopPill />}
-      refresh={refresh}
-      toolbar={
-        <SearchField
-          label="Search controllers"
-          placeholder="Name or IP address"
-          value={query}
-          onChange={setQuery}
-        />
-      }
-    >
+    <>
       <List
         refresh={refresh}
         data={isTooOld ? [] : searchControllers(show.controllers, query)}
@@ -64,6 +52,27 @@ export function ControllerListScreen(): ReactElement {
       {hasControllers && !snapshot.isComplete && (
         <LoadProgress caveat="More problems may turn up." />
       )}
+    </>
+  );
+}
+
+export function ControllerListScreen(): ReactElement {
+  const refresh = useVisit(visitControllers);
+  const [query, setQuery] = useState('');
+  return (
+    <Screen
+      title={<DesktopPill />}
+      refresh={refresh}
+      toolbar={
+        <SearchField
+          label="Search controllers"
+          placeholder="Name or IP address"
+          value={query}
+          onChange={setQuery}
+        />
+      }
+    >
+      <Controllers query={query} refresh={refresh} />
     </Screen>
   );
 }
