@@ -3,6 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ACCENT_GRADIENT } from '@/constants/theme';
 
+/** It slides in, since a gradient that changes size is measured and drawn again. */
+const FILL = <LinearGradient {...ACCENT_GRADIENT} style={{ flex: 1 }} />;
+
 export function ProgressBar({ label, done }: { label: string; done: number }): ReactElement {
   const percent = Math.round(done * 100);
   return (
@@ -15,8 +18,7 @@ export function ProgressBar({ label, done }: { label: string; done: number }): R
       aria-valuenow={percent}
       className="h-1.5 overflow-hidden rounded-full bg-rule"
     >
-      {/* It slides in, since a gradient that changes size is measured and drawn again. */}
-      <LinearGradient {...ACCENT_GRADIENT} style={{ height: '100%', left: `${percent - 100}%` }} />
+      <View style={{ flex: 1, transform: [{ translateX: `${percent - 100}%` }] }}>{FILL}</View>
     </View>
   );
 }
