@@ -1,8 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ComponentRef, PropsWithChildren, ReactElement, Ref } from 'react';
 import { Platform, type RefreshControlProps, ScrollView, View } from 'react-native';
+import { useIsBriefWait } from '@/hooks/useIsBriefWait';
 import { usePalette } from '@/hooks/usePalette';
 import type { Refresh } from '@/hooks/useVisit';
+import { ListCell } from './ListCell';
 import { PullToRefresh } from './PullToRefresh';
 
 function usePull(refresh: Refresh | undefined): ReactElement<RefreshControlProps> | undefined {
@@ -48,13 +50,21 @@ const ONE_SCREEN_AT_ONCE = { initialDrawBatchSize: 7 };
 const DRAW_DISTANCE = 250;
 const FROM_THE_TOP = { disabled: true };
 
-type ListProps<T> = FlashListProps<T> & { refresh: Refresh; ref?: Ref<FlashListRef<T>> };
+interface ListProps<T> extends FlashListProps<T> {
+  refresh: Refresh;
+  /** The rows are not read yet. If they come quickly, no empty list is drawn before them. */
+  isWaiting?: boolean;
+  ref?: Ref<FlashListRef<T>>;
+}
 
 /** A screen's content as a long list of cards. */
-export function List<T>({ refresh, ...list }: ListProps<T>): ReactElement {
+export function List<T>({ refresh, isWaiting = false, ...list }: ListProps<T>): ReactElement {
+  const pull = usePull(refresh);
+  if (useIsBriefWait(isWaiting)) return <View className="flex-1" />;
   return (
     <FlashList
-      refreshControl={usePull(refresh)}
+      refreshControl={pull}
+      CellRendererComponent={ListCell}
       ItemSeparatorComponent={Gap}
       contentContainerStyle={LIST_PADDING}
       drawDistance={DRAW_DISTANCE}

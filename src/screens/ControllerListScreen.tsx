@@ -41,6 +41,7 @@ function Controllers({ query, refresh }: { query: string; refresh: Refresh }): R
     <>
       <List
         refresh={refresh}
+        isWaiting={!hasControllers}
         data={isTooOld ? [] : searchControllers(show.controllers, query)}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (

@@ -71,7 +71,8 @@ export function ModelListScreen(): ReactElement {
       : row;
   };
   const isPartial = !snapshot.isComplete && (filterCount > 0 || channel !== null);
-  const empty = !(isModels ? snapshot.hasModelNames : snapshot.hasGroupNames) ? (
+  const hasNames = isModels ? snapshot.hasModelNames : snapshot.hasGroupNames;
+  const empty = !hasNames ? (
     <Waiting what={`the ${segment.toLowerCase()}`} />
   ) : all.length === 0 ? (
     <EmptyState
@@ -115,6 +116,7 @@ export function ModelListScreen(): ReactElement {
       <List
         ref={list}
         refresh={refresh}
+        isWaiting={!hasNames}
         data={isTooOld ? [] : names}
         renderItem={({ item }) => <ModelRow {...rowOf(item)} />}
         onViewableItemsChanged={onViewable}

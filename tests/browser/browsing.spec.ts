@@ -175,3 +175,12 @@ test("opens a controller's web interface in a tab, and says when it is unreachab
   expect((await opened).url()).toBe('http://127.0.1.12/');
   await expect(app.part('toast')).toContainText('Controller web interface unreachable.');
 });
+
+test('makes room for a row that grows', async ({ app, connect }) => {
+  await connect();
+  await expect(app.part('load-progress')).toBeHidden();
+  const rows = app.part('controller-row');
+  await rows.first().evaluate((row) => (row.style.minHeight = '300px'));
+  const topOf = async (index) => (await rows.nth(index).boundingBox()).y;
+  await expect.poll(async () => (await topOf(1)) - (await topOf(0))).toBe(308);
+});

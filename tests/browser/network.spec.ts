@@ -148,3 +148,10 @@ test.describe('served from another loopback subnet', () => {
     await expect(rowOf(app, 'Twin A')).toBeVisible();
   });
 });
+
+test('says what it is reading while a slow desktop answers', async ({ app, connect }) => {
+  const standIn = await connect('yard', { faults: { delayMs: 2000 } });
+  await expect(app.text('Reading the controllers…')).toBeVisible();
+  standIn.faults.delayMs = 0;
+  await expect(app.part('controller-row').first()).toBeVisible();
+});
