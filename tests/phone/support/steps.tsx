@@ -70,6 +70,8 @@ export async function launchConnected(options = {}) {
   await storeProfiles(SHED, ...(options.otherProfiles ?? []));
   launch();
   await see(/read at/);
+  // The header tells of the read a moment before the list is drawn.
+  await waitFor(refreshControl);
   return desktop;
 }
 
